@@ -1,0 +1,14 @@
+export type PlaybackStatus = { positionMs: number; isPlaying: boolean };
+
+export interface Playback {
+  seekTo(positionMs: number): Promise<void>;
+  play(): void;
+  pause(): void;
+  /** Must be called before a recording starts, because an ending player stops the capture on iOS. */
+  release(): void;
+}
+
+export interface AudioPlayer {
+  /** Loads a file of the `AudioFileStore`. `onStatus` fires about every 100 ms while it plays. */
+  load(audioPath: string, onStatus: (status: PlaybackStatus) => void): Promise<Playback>;
+}
