@@ -55,6 +55,7 @@ export const MIGRATIONS: readonly string[] = [
     start_ms INTEGER NOT NULL,
     end_ms INTEGER NOT NULL,
     status TEXT NOT NULL,
+    speech_ranges_json TEXT NOT NULL DEFAULT '[]', -- [{startMs, endMs}] in session time
     words_json TEXT NOT NULL DEFAULT '[]', -- [{text, startMs, endMs}] in session time
     PRIMARY KEY (session_id, start_ms)
   );

@@ -20,7 +20,17 @@ export type SqlExecutor = SqlReader & {
 export type SqlClient = SqlExecutor & {
   /** Commits if `task` resolves. `task` must use its argument: calling the client would deadlock. */
   runTransaction<Result>(task: (transaction: SqlExecutor) => Promise<Result>): Promise<Result>;
+  /** Moves committed pages into the database file and empties the log, which keeps old rows. */
+  truncateWriteAheadLog(): Promise<void>;
 };
+
+// Write-ahead logging costs one sync per commit while a session records. `secure_delete`
+// overwrites deleted transcripts, which would otherwise stay readable in the file's free pages.
+const CONNECTION_PRAGMAS = `
+  PRAGMA foreign_keys = ON;
+  PRAGMA secure_delete = ON;
+  PRAGMA journal_mode = WAL;
+`;
 
 const createSqlClient = (connection: DatabaseConnection): SqlClient => {
   const executor: SqlExecutor = {
@@ -52,13 +62,18 @@ const createSqlClient = (connection: DatabaseConnection): SqlClient => {
           throw error;
         }
       }),
+    truncateWriteAheadLog: () =>
+      enqueueOperation(() => connection.execAsync("PRAGMA wal_checkpoint(TRUNCATE)")),
   };
 };
 
-/** Opens the database and applies each pending migration in its own transaction. */
+/**
+ * Opens the database and applies each pending migration in its own transaction. Rejects when the
+ * file is unreadable or comes from a later version, and leaves its contents as they are.
+ */
 export const openSqlClient = async (database: Database): Promise<SqlClient> => {
   const connection = await database.open();
-  await connection.execAsync("PRAGMA foreign_keys = ON");
+  await connection.execAsync(CONNECTION_PRAGMAS);
   const client = createSqlClient(connection);
 
   const [{ user_version: storedVersion }] = await client.query(

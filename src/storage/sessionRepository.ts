@@ -1,0 +1,113 @@
+import { z } from "zod";
+
+import type { Language } from "@/src/domain/language";
+import type { Session, SessionDetail } from "@/src/domain/session";
+import { normalizeTitle, validateTitle } from "@/src/domain/sessionTitle";
+import type { AudioFileStore } from "@/src/services/audio-file-store/audioFileStore";
+
+import {
+  NEWEST_FIRST,
+  readBestTestScore,
+  readSessionComparison,
+  readTrendSessions,
+  type DetectionSettings,
+} from "./sessionHistory";
+import { readChildRecords, readHesitations, readPeaks, readSessions } from "./sessionRows";
+import type { SqlClient, SqlReader } from "./sqlClient";
+
+/** What the player draws. It leaves out the words, which are most of a long session's data. */
+export type SessionOverview = Session & Pick<SessionDetail, "hesitations" | "peaks">;
+
+export type StorageUsage = { usedBytes: number; sessionCount: number };
+
+export type SessionRepository = ReturnType<typeof createSessionRepository>;
+
+type Dependencies = { sql: SqlClient; audioFileStore: AudioFileStore };
+
+/** Reads, renames and deletes finished sessions. A session that is recording is not visible. */
+export const createSessionRepository = ({ sql, audioFileStore }: Dependencies) => {
+  /** Reads in one transaction, so that the counts and the child records agree. */
+  const readSessionWith = <Records>(
+    sessionId: string,
+    readRecords: (reader: SqlReader) => Promise<Records>,
+  ) =>
+    sql.runTransaction(async (transaction) => {
+      const [session] = await readSessions(transaction, "AND id = ?", [sessionId]);
+      return session ? { ...session, ...(await readRecords(transaction)) } : null;
+    });
+
+  /** Removes every audio file that no session row names, which completes an interrupted deletion. */
+  const removeOrphanAudioFiles = async (): Promise<void> => {
+    // Files are listed first: a recording that starts meanwhile is then not in the list.
+    const paths = await audioFileStore.listPaths();
+    const rows = await sql.query(
+      z.object({ audioPath: z.string() }),
+      "SELECT audio_path AS audioPath FROM sessions",
+    );
+    const referencedPaths = new Set(rows.map(({ audioPath }) => audioPath));
+    for (const path of paths.filter((candidate) => !referencedPaths.has(candidate))) {
+      await audioFileStore.remove(path);
+    }
+  };
+
+  return {
+    removeOrphanAudioFiles,
+
+    /** Newest first. */
+    listSessions: ({ offset, limit }: { offset: number; limit: number }): Promise<Session[]> =>
+      readSessions(sql, `${NEWEST_FIRST} LIMIT ? OFFSET ?`, [limit, offset]),
+
+    getSessionOverview: (sessionId: string): Promise<SessionOverview | null> =>
+      readSessionWith(sessionId, async (reader) => ({
+        hesitations: await readHesitations(reader, sessionId),
+        peaks: await readPeaks(reader, sessionId),
+      })),
+
+    getSessionDetail: (sessionId: string): Promise<SessionDetail | null> =>
+      readSessionWith(sessionId, (reader) => readChildRecords(reader, sessionId)),
+
+    getSessionComparison: (session: DetectionSettings & Pick<Session, "id">) =>
+      readSessionComparison(sql, session),
+
+    getBestTestScore: (settings: DetectionSettings) => readBestTestScore(sql, settings),
+
+    listTrendSessions: (language: Language, limit: number) =>
+      readTrendSessions(sql, language, limit),
+
+    getStorageUsage: async (): Promise<StorageUsage> => {
+      const [{ sessionCount }] = await sql.query(
+        z.object({ sessionCount: z.number() }),
+        "SELECT COUNT(*) AS sessionCount FROM sessions WHERE end_reason IS NOT NULL",
+      );
+      return { sessionCount, usedBytes: await audioFileStore.getUsedBytes() };
+    },
+
+    renameSession: async (sessionId: string, title: string): Promise<void> => {
+      const titleError = validateTitle(title);
+      if (titleError) {
+        throw new RangeError(`Cannot rename session ${sessionId}: title is ${titleError}.`);
+      }
+      await sql.run("UPDATE sessions SET title = ? WHERE id = ?", [
+        normalizeTitle(title),
+        sessionId,
+      ]);
+    },
+
+    /**
+     * The DELETE cascades to every child row and is the commit point: after a kill,
+     * `removeOrphanAudioFiles` removes the file at the next launch. Safe to retry.
+     */
+    deleteSession: async ({ id, audioPath }: Pick<Session, "id" | "audioPath">): Promise<void> => {
+      await sql.run("DELETE FROM sessions WHERE id = ?", [id]);
+      await audioFileStore.remove(audioPath);
+      await sql.truncateWriteAheadLog();
+    },
+
+    /** Also deletes sessions that await recovery, so it must not run during a recording. */
+    deleteAllSessions: async (): Promise<void> => {
+      await sql.run("DELETE FROM sessions");
+      await removeOrphanAudioFiles();
+      await sql.truncateWriteAheadLog();
+    },
+  };
+};
