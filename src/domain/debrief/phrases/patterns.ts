@@ -1,0 +1,128 @@
+import { COMMA, FULL_STOP, isPunctuation, normalizeText, SENTENCE_END, type Token } from "./tokens";
+
+/*
+ * A pattern is a list of slots separated by spaces. Each slot matches one token.
+ *
+ *   think      that word              a|an       either word
+ *   <number>   a word of that class   *          any word
+ *   really?    an optional slot       ...        up to five words
+ *   ^of|to     any other token        - ,        a hyphen, a comma
+ *   <end>      a sentence boundary    <break>    a sentence boundary or a comma
+ *
+ * A context pattern also has "_", which stands for the phrase: "what _" and "_ about".
+ */
+
+/** Maps a class name to its words, separated by white space, or to a test of one word. */
+export type WordClasses = Record<string, string | RegExp>;
+
+type TokenTest = (text: string) => boolean;
+
+export type Slot = { accepts: TokenTest; isOptional: boolean };
+
+/** `before` is ordered outward from the phrase, that is, right to left. */
+export type Context = { before: Slot[]; after: Slot[] };
+
+/** `endIndex` is exclusive. */
+export type TokenRange = { startIndex: number; endIndex: number };
+
+const BUILT_IN_CLASSES: WordClasses = {
+  end: `${FULL_STOP} ${SENTENCE_END}`,
+  break: `${FULL_STOP} ${SENTENCE_END} ${COMMA}`,
+};
+
+const compileWordClass = (members: string | RegExp): TokenTest => {
+  if (typeof members !== "string") {
+    return (text) => members.test(text);
+  }
+  const memberSet = new Set(normalizeText(members).trim().split(/\s+/));
+  return (text) => memberSet.has(text);
+};
+
+export const createPatternCompiler = (wordClasses: WordClasses) => {
+  const classTests = new Map(
+    Object.entries({ ...BUILT_IN_CLASSES, ...wordClasses }).map(([name, members]) => [
+      `<${name}>`,
+      compileWordClass(members),
+    ]),
+  );
+  classTests.set("*", (text) => !isPunctuation(text));
+
+  const compileAlternative = (source: string): TokenTest => {
+    const classTest = classTests.get(source);
+    if (!classTest && source.startsWith("<")) {
+      throw new Error(`Pattern uses the undefined word class ${source}.`);
+    }
+    const expectedText = normalizeText(source);
+    return classTest ?? ((text) => text === expectedText);
+  };
+
+  const compileSlot = (source: string): Slot => {
+    const isNegated = source.startsWith("^");
+    const tests = source
+      .replace(/^\^|\?$/g, "")
+      .split("|")
+      .map(compileAlternative);
+    return {
+      accepts: (text) => tests.some((test) => test(text)) !== isNegated,
+      isOptional: source.endsWith("?"),
+    };
+  };
+
+  const compilePattern = (source: string): Slot[] =>
+    source.replaceAll("...", "*? *? *? *? *?").split(" ").filter(Boolean).map(compileSlot);
+
+  const compileContext = (source: string): Context => {
+    const [before, after] = source.split("_");
+    return { before: compilePattern(before).reverse(), after: compilePattern(after) };
+  };
+
+  return { compilePattern, compileContext };
+};
+
+const getTokenText = (tokens: Token[], index: number): string =>
+  tokens[index]?.text ?? SENTENCE_END;
+
+/**
+ * Matches `slots` from `startIndex`, skipping every punctuation mark but `SENTENCE_END`. Returns
+ * the index after the last matched token, or null.
+ */
+export const matchPhrase = (slots: Slot[], tokens: Token[], startIndex: number): number | null => {
+  const matchFrom = (slotIndex: number, tokenIndex: number): number | null => {
+    if (slotIndex === slots.length) {
+      return tokenIndex;
+    }
+    const { accepts, isOptional } = slots[slotIndex];
+    const text = getTokenText(tokens, tokenIndex);
+    const isSkippable = isPunctuation(text) && text !== SENTENCE_END;
+    return (
+      (accepts(text) ? matchFrom(slotIndex + 1, tokenIndex + 1) : null) ??
+      (isOptional ? matchFrom(slotIndex + 1, tokenIndex) : null) ??
+      (isSkippable ? matchFrom(slotIndex, tokenIndex + 1) : null)
+    );
+  };
+  return matchFrom(0, startIndex);
+};
+
+/** Returns whether the tokens on both sides of `range` match `context`, punctuation included. */
+export const matchContext = (context: Context, tokens: Token[], range: TokenRange): boolean => {
+  const matchFrom = (
+    slots: Slot[],
+    slotIndex: number,
+    tokenIndex: number,
+    step: number,
+  ): boolean => {
+    if (slotIndex === slots.length) {
+      return true;
+    }
+    const { accepts, isOptional } = slots[slotIndex];
+    return (
+      (accepts(getTokenText(tokens, tokenIndex)) &&
+        matchFrom(slots, slotIndex + 1, tokenIndex + step, step)) ||
+      (isOptional && matchFrom(slots, slotIndex + 1, tokenIndex, step))
+    );
+  };
+  return (
+    matchFrom(context.before, 0, range.startIndex - 1, -1) &&
+    matchFrom(context.after, 0, range.endIndex, 1)
+  );
+};
