@@ -34,3 +34,10 @@ export const mixInto = (target: Float32Array, sound: Float32Array, offsetMs = 0)
     overlap[index] = Math.max(-1, Math.min(1, overlap[index] + sound[index]));
   }
 };
+
+/** Yields consecutive views of `samples`, each at most `bufferLength` long. */
+export function* iterateBuffers(samples: Float32Array, bufferLength: number) {
+  for (let startIndex = 0; startIndex < samples.length; startIndex += bufferLength) {
+    yield samples.subarray(startIndex, startIndex + bufferLength);
+  }
+}
