@@ -1,0 +1,103 @@
+import { usePreventRemove } from "@react-navigation/native";
+import { StatusBar } from "expo-status-bar";
+import { useCallback, useEffect, useState } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+
+import type { ScreenProps } from "@/src/components/navigation/routes";
+import { Mascot } from "@/src/components/ui/Mascot";
+import { Screen } from "@/src/components/ui/Screen";
+import { useDependencies } from "@/src/hooks/useDependencies";
+import { usePreference } from "@/src/hooks/usePreference";
+import { useRecorderState } from "@/src/hooks/useRecorderState";
+import { LAYOUT, LIVE_COLORS } from "@/src/theme/theme";
+
+import { HesitationCounter } from "./HesitationCounter";
+import { LeaveSheet } from "./LeaveSheet";
+import { ListeningPanel } from "./ListeningPanel";
+import { LiveControls } from "./LiveControls";
+import { LiveHeader } from "./LiveHeader";
+import { getPhaseNotice, PhaseNotice } from "./PhaseNotice";
+import { TopicCard } from "./TopicCard";
+import { useDefaultTitle } from "./useDefaultTitle";
+import { useRecorderLifecycle } from "./useRecorderLifecycle";
+
+/** Window height that fits the full-size mascot and count with one card, at the default text size. */
+const REGULAR_LAYOUT_HEIGHT = 780;
+const CARD_HEIGHT = 100;
+
+export const LiveSessionScreen = ({ navigation, route }: ScreenProps<"LiveSession">) => {
+  const { isTest, topic } = route.params;
+  const { recorder } = useDependencies();
+  const [language] = usePreference("language");
+  const [isLiveCoachEnabled] = usePreference("liveCoachEnabled");
+  const { height, fontScale } = useWindowDimensions();
+  const title = useDefaultTitle(route.params);
+  const { phase, retryStart } = useRecorderLifecycle({ title, isTest });
+  const sessionId = useRecorderState((state) => state.sessionId);
+  const [isLeaveRequested, setIsLeaveRequested] = useState(false);
+
+  const { status } = phase;
+  const notice = getPhaseNotice(phase);
+  const hasNotice = notice !== null;
+  const secondCardHeight = topic !== undefined && isLiveCoachEnabled ? CARD_HEIGHT : 0;
+  const isCompact = height / fontScale < REGULAR_LAYOUT_HEIGHT + secondCardHeight;
+
+  const closeScreen = useCallback(() => navigation.popTo("Home"), [navigation]);
+
+  const showResult = useCallback(() => {
+    if (sessionId !== null && navigation.isFocused()) {
+      navigation.replace(isTest ? "TestResult" : "Debrief", { sessionId });
+    }
+  }, [navigation, isTest, sessionId]);
+
+  usePreventRemove(status === "listening" || status === "paused" || status === "saving", () => {
+    void recorder.pause();
+    setIsLeaveRequested(true);
+  });
+
+  useEffect(() => {
+    if (status === "discarded") {
+      closeScreen();
+    } else if (status === "finished" && !hasNotice) {
+      showResult();
+    }
+  }, [status, hasNotice, closeScreen, showResult]);
+
+  return (
+    <Screen
+      backgroundColor={LIVE_COLORS.background[language]}
+      header={<LiveHeader status={status} language={language} isTest={isTest} />}
+      footer={<LiveControls status={status} hasNotice={hasNotice} onClose={closeScreen} />}
+      testID="live-session-screen"
+    >
+      <StatusBar style="light" />
+      {status === "start-failed" ? (
+        <View style={styles.mascot}>
+          <Mascot pose="paused" size={isCompact ? 96 : 180} />
+        </View>
+      ) : (
+        <HesitationCounter pose={hasNotice ? "paused" : "idle"} isCompact={isCompact} />
+      )}
+      {notice ? (
+        <PhaseNotice notice={notice} onRetryStart={retryStart} onShowResult={showResult} />
+      ) : (
+        <ListeningPanel isTest={isTest} />
+      )}
+      {/* Hidden, not unmounted: the coach keeps its state for the whole session. */}
+      <View style={hasNotice ? styles.hidden : styles.cards}>
+        {topic !== undefined && <TopicCard topic={topic} language={language} />}
+      </View>
+      <LeaveSheet
+        isVisible={isLeaveRequested && status === "paused"}
+        isTest={isTest}
+        onDismiss={() => setIsLeaveRequested(false)}
+      />
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  mascot: { flexGrow: 1, alignItems: "center", justifyContent: "center" },
+  cards: { gap: LAYOUT.gap },
+  hidden: { display: "none" },
+});

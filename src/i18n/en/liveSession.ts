@@ -1,0 +1,106 @@
+export const liveSession = {
+  status: {
+    starting: "Getting ready",
+    listening: "Listening",
+    paused: "Paused",
+    saving: "Saving",
+    stopped: "Stopped",
+  },
+  timeElapsed: "{{time}} recorded",
+  timeRemaining: "{{time}} left",
+  hesitationUnit_one: "hesitation",
+  hesitationUnit_other: "hesitations",
+  rate: "{{rate}} per minute",
+  ratePending: "Rate shows after 10\u00A0s",
+  levelMeter: "Microphone level",
+  tooQuiet: "Too quiet. Speak up or come closer.",
+  lowQuota: "{{time}} of free time left",
+  topic: "Your topic",
+  pause: "Pause",
+  stop: "Stop",
+  close: "Close",
+  feedback: {
+    beep: { label: "Beep", hint: "Switches to a vibration" },
+    vibrate: { label: "Vibrate", hint: "Switches to a beep" },
+  },
+  actions: {
+    resume: "Resume",
+    retryStart: "Try again",
+    retrySave: "Save again",
+    showResult: "See how it went",
+    openSettings: "Open Settings",
+  },
+  paused: {
+    user: { title: "Take a breath", message: "The microphone is off and the clock has stopped." },
+    interruption: { title: "Listening was interrupted", message: "Everything you said is kept." },
+    "microphone-denied": {
+      title: "Microphone access is off",
+      message: "Allow it in Settings to go on, or tap Stop to save this take.",
+    },
+    "microphone-unavailable": {
+      title: "The microphone is still busy",
+      message: "End your call or close the app using it. Everything you said is kept.",
+    },
+  },
+  startFailed: {
+    "microphone-denied": {
+      title: "Uhno needs the microphone",
+      message: "Allow it in Settings. Your audio never leaves this phone.",
+    },
+    "microphone-unavailable": {
+      title: "The microphone didn’t start",
+      message: "A call or another app may be using it. Close that, then try again.",
+    },
+    model: {
+      title: "The detector didn’t load",
+      message: "Try again. If it keeps happening, restart or update Uhno. Your sessions are safe.",
+    },
+    storage: {
+      title: "No room to record",
+      message:
+        "Free up storage on your phone or delete old sessions. A minute takes about 2\u00A0MB.",
+    },
+  },
+  saveFailed: {
+    title: "This take isn’t saved yet",
+    message:
+      "Its audio is safe. Free up some storage and save again, or Uhno will do it the next time it starts.",
+  },
+  ended: {
+    quota: {
+      title: "That’s your free time for this week",
+      message: "Your take is saved. Free minutes come back on Monday.",
+    },
+    "duration-limit": {
+      title: "That’s the 2-hour limit",
+      message: "Your take is saved. You can start another right away.",
+    },
+    "storage-failure": {
+      title: "Your phone ran out of storage",
+      message: "Your take is saved up to here. Free up some space before the next one.",
+    },
+    "microphone-failure": {
+      title: "The microphone stopped",
+      message: "Your take is saved up to here. Check that Uhno still has microphone access.",
+    },
+    "model-failure": {
+      title: "The detector stopped",
+      message: "Your take is saved up to here. If it happens again, restart Uhno.",
+    },
+  },
+  leave: {
+    title: "End this take?",
+    message: "Listening is paused. Save the take to see how it went.",
+    testTitle: "End the test early?",
+    testMessage: "Listening is paused. A test needs the full 60 seconds to get a score.",
+    save: "Stop and save",
+    resume: "Keep going",
+    discard: "Discard this take",
+  },
+  defaultTitle: {
+    morning: "Morning practice",
+    afternoon: "Afternoon practice",
+    evening: "Evening practice",
+    test: "60-second test",
+  },
+};
