@@ -57,7 +57,8 @@ const config: ExpoConfig = {
   },
   plugins: [
     ["expo-audio", { enableBackgroundPlayback: false }],
-    ["expo-build-properties", { android: { enableMinifyInReleaseBuilds: true } }],
+    // Apps built with Xcode 27 must use the scene lifecycle.
+    ["expo-build-properties", { ios: { enableSceneSupport: true } }],
     ["expo-localization", { supportedLocales: ["en", "fr"], supportsRTL: false }],
     "expo-speech-recognition",
     [
@@ -66,7 +67,7 @@ const config: ExpoConfig = {
         image: "./assets/icons/splash.png",
         imageWidth: 180,
         backgroundColor: "#F3F2F6",
-        dark: { backgroundColor: "#14131C" },
+        dark: { backgroundColor: "#121119" },
       },
     ],
     "./plugins/withAndroidBackupExclusion",

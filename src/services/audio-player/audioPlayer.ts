@@ -4,7 +4,7 @@ export interface Playback {
   seekTo(positionMs: number): Promise<void>;
   play(): void;
   pause(): void;
-  /** Must be called before a recording starts, because an ending player stops the capture on iOS. */
+  /** Frees the player. Call it before a recording starts, and make no other call after it. */
   release(): void;
 }
 

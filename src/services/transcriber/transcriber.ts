@@ -7,7 +7,7 @@ export type TranscriberAvailability =
   | "permission-denied"
   /** Android: `downloadLanguage` installs it. */
   | "language-not-installed"
-  /** iOS: Dictation is off or its assets are missing. Known only after a request has failed. */
+  /** iOS: Dictation is off or lacks the language. Sometimes known only after a request has failed. */
   | "service-disabled"
   /** The phone has no on-device recognition for the language. */
   | "unsupported";

@@ -1,0 +1,11 @@
+import "react-native-get-random-values";
+
+import { registerRootComponent } from "expo";
+import { createElement } from "react";
+
+import { App } from "@/src/App";
+import { createNativeServices } from "@/src/services/createNativeServices";
+
+const services = createNativeServices();
+
+registerRootComponent(() => createElement(App, { services }));

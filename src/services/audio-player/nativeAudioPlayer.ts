@@ -1,0 +1,76 @@
+import type { AudioPlayer as ExpoPlayer, createAudioPlayer } from "expo-audio";
+
+import type { AudioSession } from "@/src/services/audio-session/audioSession";
+
+import type { AudioPlayer } from "./audioPlayer";
+
+type Dependencies = {
+  audioSession: AudioSession;
+  createPlayer: typeof createAudioPlayer;
+  getAudioFileUri: (audioPath: string) => string;
+};
+
+const PLAYER_OPTIONS = {
+  updateInterval: 100,
+  // Otherwise iOS deactivates the audio session 100 ms after a pause, which can end a new capture.
+  keepAudioSessionActive: true,
+};
+
+/** A player that starts at the very end reports neither that it plays nor that it has finished. */
+const MIN_REMAINING_MS = 100;
+
+const waitUntilLoaded = (player: ExpoPlayer, audioPath: string) =>
+  new Promise<void>((resolve, reject) => {
+    player.addListener("playbackStatusUpdate", ({ error, isLoaded }) => {
+      if (error) {
+        reject(new Error(`Cannot load audioPath "${audioPath}": ${error}`));
+      } else if (isLoaded) {
+        resolve();
+      }
+    });
+    if (player.isLoaded) {
+      resolve();
+    }
+  });
+
+const releasePlayer = (player: ExpoPlayer) => {
+  player.removeAllListeners("playbackStatusUpdate");
+  // On Android, `release` alone leaves the player in the module's registry.
+  player.remove();
+  player.release();
+};
+
+export const createNativeAudioPlayer = (dependencies: Dependencies): AudioPlayer => ({
+  load: async (audioPath, onStatus) => {
+    const { audioSession, createPlayer, getAudioFileUri } = dependencies;
+    await audioSession.preparePlayback("doNotMix");
+    const player = createPlayer({ uri: getAudioFileUri(audioPath) }, PLAYER_OPTIONS);
+    try {
+      await waitUntilLoaded(player, audioPath);
+    } catch (error) {
+      releasePlayer(player);
+      throw error;
+    }
+    const maxPositionMs = Math.max(0, player.duration * 1000 - MIN_REMAINING_MS);
+
+    player.addListener("playbackStatusUpdate", (status) => {
+      if (status.didJustFinish) {
+        // A finished Android player would start again after the next seek.
+        player.pause();
+      }
+      onStatus({
+        positionMs: Math.round(status.currentTime * 1000),
+        // `playing` is false while iOS buffers, which is not a pause.
+        isPlaying: status.timeControlStatus !== "paused" && !status.didJustFinish,
+      });
+    });
+
+    return {
+      // The tolerances are zero because iOS defaults to infinite ones.
+      seekTo: (positionMs) => player.seekTo(Math.min(positionMs, maxPositionMs) / 1000, 0, 0),
+      play: () => player.play(),
+      pause: () => player.pause(),
+      release: () => releasePlayer(player),
+    };
+  },
+});
