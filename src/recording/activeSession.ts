@@ -56,7 +56,7 @@ export const openActiveSession = async (
   };
 
   const pipeline = createAudioPipeline({
-    runInference: (frame) => model.runInference(frame),
+    runInference: model.runInference,
     language,
     sensitivity,
     onDetection: () => services.feedback.play(preferences.getState().feedback),

@@ -11,7 +11,7 @@ const LEAD_IN_MS = 300;
 /** A silence this long lies between words, not inside one. */
 const CUT_SILENCE_MS = 300;
 
-/** A segment with less speech than this holds a click, not a word. */
+/** Isolated speech shorter than this is a click, not a word. */
 const MIN_SPEECH_MS = 120;
 
 export type Segmenter = {
@@ -51,9 +51,10 @@ export const createSegmenter = (onSegment: (segment: SpeechSegment) => void): Se
       endMs: cutMs,
       speechRanges: speechRanges.filter((range) => range.startMs < cutMs),
     };
+    const continuesSpeech = previousCutMs > 0 && speechRanges[0].startMs === previousCutMs;
     speechRanges = speechRanges.slice(segment.speechRanges.length);
     previousCutMs = cutMs;
-    if (sumDurationsMs(segment.speechRanges) >= MIN_SPEECH_MS) {
+    if (continuesSpeech || sumDurationsMs(segment.speechRanges) >= MIN_SPEECH_MS) {
       onSegment(segment);
     }
   };

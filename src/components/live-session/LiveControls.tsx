@@ -5,7 +5,7 @@ import { useDependencies } from "@/src/hooks/useDependencies";
 import { usePreference } from "@/src/hooks/usePreference";
 import type { RecorderPhase } from "@/src/recording/recorderState";
 
-import { ControlButton } from "./ControlButton";
+import { CONTROL_WIDTH, ControlButton } from "./ControlButton";
 
 const FeedbackToggle = () => {
   const { t } = useTranslation("liveSession");
@@ -23,25 +23,28 @@ const FeedbackToggle = () => {
 
 type Props = {
   status: RecorderPhase["status"];
-  /** A notice holds the main action, so Pause and the feedback toggle are left out. */
   hasNotice: boolean;
-  onClose: () => void;
+  /** Navigates away, which asks first while a session is open. */
+  onLeave: () => void;
 };
 
-export const LiveControls = ({ status, hasNotice, onClose }: Props) => {
+export const LiveControls = ({ status, hasNotice, onLeave }: Props) => {
   const { t } = useTranslation("liveSession");
   const { recorder } = useDependencies();
 
   if (hasNotice && status !== "paused") {
     return (
       <View style={styles.row}>
-        <ControlButton icon="xmark" label={t("close")} onPress={onClose} testID="live-close" />
+        <ControlButton icon="xmark" label={t("close")} onPress={onLeave} testID="live-close" />
       </View>
     );
   }
   return (
     <View style={styles.row}>
-      {!hasNotice && (
+      {status === "paused" ? (
+        // Empty, so that a second tap on Pause triggers nothing.
+        <View style={styles.emptySlot} />
+      ) : (
         <ControlButton
           icon="pause"
           label={t("pause")}
@@ -55,14 +58,24 @@ export const LiveControls = ({ status, hasNotice, onClose }: Props) => {
         icon="stop"
         label={t("stop")}
         isDisabled={status === "saving" || status === "finished"}
-        onPress={status === "starting" ? onClose : recorder.stop}
+        onPress={status === "starting" ? onLeave : recorder.stop}
         testID="live-stop"
       />
-      {!hasNotice && <FeedbackToggle />}
+      {status === "paused" ? (
+        <ControlButton
+          icon="xmark"
+          label={t("leave.label")}
+          onPress={onLeave}
+          testID="live-leave"
+        />
+      ) : (
+        <FeedbackToggle />
+      )}
     </View>
   );
 };
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", justifyContent: "center" },
+  emptySlot: { flexBasis: CONTROL_WIDTH, flexShrink: 1 },
 });

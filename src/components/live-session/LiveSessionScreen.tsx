@@ -3,6 +3,7 @@ import { StatusBar } from "expo-status-bar";
 import { useCallback, useEffect, useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
+import { LiveCoachCard } from "@/src/components/coaching/LiveCoachCard";
 import type { ScreenProps } from "@/src/components/navigation/routes";
 import { Mascot } from "@/src/components/ui/Mascot";
 import { Screen } from "@/src/components/ui/Screen";
@@ -67,7 +68,7 @@ export const LiveSessionScreen = ({ navigation, route }: ScreenProps<"LiveSessio
     <Screen
       backgroundColor={LIVE_COLORS.background[language]}
       header={<LiveHeader status={status} language={language} isTest={isTest} />}
-      footer={<LiveControls status={status} hasNotice={hasNotice} onClose={closeScreen} />}
+      footer={<LiveControls status={status} hasNotice={hasNotice} onLeave={closeScreen} />}
       testID="live-session-screen"
     >
       <StatusBar style="light" />
@@ -86,6 +87,7 @@ export const LiveSessionScreen = ({ navigation, route }: ScreenProps<"LiveSessio
       {/* Hidden, not unmounted: the coach keeps its state for the whole session. */}
       <View style={hasNotice ? styles.hidden : styles.cards}>
         {topic !== undefined && <TopicCard topic={topic} language={language} />}
+        {sessionId !== null && <LiveCoachCard sessionId={sessionId} language={language} />}
       </View>
       <LeaveSheet
         isVisible={isLeaveRequested && status === "paused"}

@@ -89,6 +89,7 @@ export const liveSession = {
     },
   },
   leave: {
+    label: "Leave",
     title: "End this take?",
     message: "Listening is paused. Save the take to see how it went.",
     testTitle: "End the test early?",

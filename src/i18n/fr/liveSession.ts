@@ -96,6 +96,7 @@ export const liveSession: Translation<typeof english> = {
     },
   },
   leave: {
+    label: "Quitter",
     title: "Terminer cette prise\u00A0?",
     message: "L’écoute est en pause. Enregistrez la prise pour voir son bilan.",
     testTitle: "Arrêter le test\u00A0?",
