@@ -12,6 +12,7 @@ const countSchema = z.int().nonnegative();
 /** Each preference has its own storage key and default, so an invalid one resets no other. */
 const preferencesSchema = z.object({
   hasCompletedOnboarding: z.boolean().catch(false),
+  seenRecoveredSessionDate: dateSchema.nullable().catch(null),
   language: z.enum(LANGUAGES).catch("en"),
   feedback: z.enum(FEEDBACK_MODES).catch("beep"),
   sensitivity: z.int().min(0).max(100).catch(50),

@@ -1,0 +1,63 @@
+import { useTranslation } from "react-i18next";
+
+import { AppText } from "@/src/components/ui/AppText";
+import { Button } from "@/src/components/ui/Button";
+import { Notice } from "@/src/components/ui/Notice";
+import type { TrialState } from "@/src/recording/sensitivityTrial";
+
+import { SensitivitySlider } from "./SensitivitySlider";
+import { TrialCounter } from "./TrialCounter";
+
+type Props = { trial: TrialState; onStart: () => void; onStop: () => void };
+
+export const SensitivityTrialPanel = ({ trial, onStart, onStop }: Props) => {
+  const { t } = useTranslation("settings");
+  const restartButton = (
+    <Button
+      variant="accent"
+      icon="microphone"
+      label={t("trial.tryAgain")}
+      onPress={onStart}
+      testID="trial-restart"
+    />
+  );
+
+  switch (trial.status) {
+    // The permission prompt was closed without an answer.
+    case "idle":
+      return restartButton;
+    case "starting":
+    case "listening":
+      return (
+        <>
+          <TrialCounter trial={trial} />
+          <Button
+            variant="accent"
+            icon="stop"
+            label={t("trial.stop")}
+            isBusy={trial.status === "starting"}
+            onPress={onStop}
+            testID="trial-stop"
+          />
+        </>
+      );
+    case "finished":
+      return (
+        <>
+          <TrialCounter trial={trial} />
+          <AppText variant="callout" color="secondaryText">
+            {t("trial.advice")}
+          </AppText>
+          <SensitivitySlider testID="trial-sensitivity" />
+          {restartButton}
+        </>
+      );
+    case "failed":
+      return (
+        <>
+          <Notice icon="triangle-exclamation" message={t("trial.failure")} />
+          {restartButton}
+        </>
+      );
+  }
+};

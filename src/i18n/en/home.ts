@@ -1,0 +1,28 @@
+export const home = {
+  settings: "Settings",
+  practiceLanguage: "Practice language",
+  start: "Start",
+  startHint: "Starts listening and recording a take",
+  greeting: {
+    firstUse: "Tap Start and slip in an “{{filler}}”. I’ll catch it.",
+    ready: "Put me on the table and start talking.",
+    quotaReached: "Out of minutes? The test is always free.",
+    microphoneDenied: "I can’t hear you right now.",
+  },
+  microphoneDenied: {
+    title: "The microphone is off",
+    message:
+      "Allow it in your phone’s settings so that Uhno can hear you. Your audio stays on this phone.",
+  },
+  recovered: {
+    title: "I saved your last take",
+    message: "Uhno closed {{duration}} into it.",
+    open: "See the debrief",
+    dismiss: "Dismiss",
+  },
+  test: {
+    title: "60-second test",
+    withoutScore: "Always free · get your score",
+    withScore: "Always free · best score {{score}}",
+  },
+};

@@ -1,0 +1,31 @@
+import type { home as english } from "@/src/i18n/en/home";
+import type { Translation } from "@/src/i18n/translation";
+
+export const home: Translation<typeof english> = {
+  settings: "Réglages",
+  practiceLanguage: "Langue d’entraînement",
+  start: "Démarrer",
+  startHint: "Lance l’écoute et l’enregistrement d’une prise",
+  greeting: {
+    firstUse: "Démarrez et glissez un « {{filler}} », pour voir.",
+    ready: "Posez-moi sur la table et lancez-vous.",
+    quotaReached: "Minutes épuisées ? Le test reste gratuit.",
+    microphoneDenied: "Je ne vous entends pas pour l’instant.",
+  },
+  microphoneDenied: {
+    title: "Le micro est désactivé",
+    message:
+      "Autorisez-le dans les réglages du téléphone pour qu’Uhno vous entende. Votre voix reste sur l’appareil.",
+  },
+  recovered: {
+    title: "J’ai récupéré votre prise",
+    message: "Uhno s’est fermé au bout de {{duration}}.",
+    open: "Voir le bilan",
+    dismiss: "Ignorer",
+  },
+  test: {
+    title: "Test de 60 secondes",
+    withoutScore: "Toujours gratuit · obtenez un score",
+    withScore: "Toujours gratuit · record : {{score}}",
+  },
+};
