@@ -38,7 +38,7 @@ const UI_LAYERS = ["components", "hooks"];
 const FEATURE_LAYERS = [...UI_LAYERS, "recording", "coaching"];
 
 module.exports = defineConfig([
-  { ignores: ["android", "ios", "artifacts", "**/.expo", "dev/public"] },
+  { ignores: ["android", "ios", "artifacts", "**/.expo", "dev/public/onnxruntime"] },
   expoConfig,
   {
     rules: {
