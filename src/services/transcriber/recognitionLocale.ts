@@ -45,13 +45,16 @@ type AndroidDependencies = {
   getSupportedLocales: () => Promise<{ locales: string[]; installedLocales: string[] }>;
 };
 
+const NO_LOCALES = { locales: [], installedLocales: [] };
+
 /** An installed locale is cached: each query connects to the service that is also transcribing. */
 export const createAndroidLocaleResolver = (dependencies: AndroidDependencies): LocaleResolver => {
   const { regionCode, getSupportedLocales } = dependencies;
   const supportByLanguage = new Map<Language, LocaleSupport>();
 
   const querySupport: LocaleResolver = async (language) => {
-    const { locales, installedLocales } = await getSupportedLocales();
+    // Some vendors' services reject the query.
+    const { locales, installedLocales } = await getSupportedLocales().catch(() => NO_LOCALES);
     const candidates = listCandidateLocales(language, regionCode);
     const findLocale = (offeredLocales: string[]) =>
       candidates.find((locale) => offeredLocales.includes(locale)) ??
