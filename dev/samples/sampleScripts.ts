@@ -29,7 +29,8 @@ export const SAMPLE_SCRIPTS: Record<Language, SampleScript> = {
         wordsPerMinute: 146,
         text: `[um] That document changed how the company plans its work. Every project now starts
           with five customer calls, and the engineers join them. I think that habit is the result I
-          am proudest of, because it outlasted the project.`,
+          am proudest of, because it outlasted the project. Two other teams have since adopted
+          it, and new colleagues now hear a customer in their first week.`,
       },
       {
         wordsPerMinute: 192,
@@ -42,7 +43,8 @@ export const SAMPLE_SCRIPTS: Record<Language, SampleScript> = {
         wordsPerMinute: 156,
         text: `[um] Now I want to work on a product that small businesses open every morning. Maybe
           that is why this role caught my eye: you have the customers I know best, and the problem I
-          most enjoy solving.`,
+          most enjoy solving. I would spend my first month listening to them, and by the third I
+          would expect to ship something that they asked for. I would love to do that here.`,
       },
     ],
   },
@@ -71,7 +73,9 @@ export const SAMPLE_SCRIPTS: Record<Language, SampleScript> = {
         wordsPerMinute: 150,
         text: `[euh] Ce document a changé la façon dont l’entreprise prépare son travail. Chaque
           projet commence désormais par cinq appels à des clients, et les ingénieurs y participent.
-          Je pense que cette habitude est ma plus belle réussite, car elle a survécu au projet.`,
+          Je pense que cette habitude est ma plus belle réussite, car elle a survécu au projet.
+          Deux autres équipes l’ont adoptée depuis, et nos nouveaux collègues écoutent un client dès
+          leur première semaine, avant même d’ouvrir un seul tableau de bord.`,
       },
       {
         wordsPerMinute: 202,
@@ -85,7 +89,10 @@ export const SAMPLE_SCRIPTS: Record<Language, SampleScript> = {
         wordsPerMinute: 160,
         text: `[euh] Aujourd’hui, je veux travailler sur un produit que les petites entreprises
           ouvrent chaque matin. C’est peut-être pour cela que ce poste m’attire. Vous avez les
-          clients que je connais le mieux, et le problème que je préfère résoudre.`,
+          clients que je connais le mieux, et le problème que je préfère résoudre. Je passerais mon
+          premier mois à les écouter, et dès le troisième nous aurions livré une chose qu’ils
+          attendent. C’est ce que je sais faire, et c’est avec votre équipe que je veux le faire dès
+          cette année, si vous m’en donnez l’occasion.`,
       },
     ],
   },

@@ -3,6 +3,7 @@ import {
   useMutation,
   useQuery,
   useQueryClient,
+  type InfiniteData,
   type QueryClient,
 } from "@tanstack/react-query";
 
@@ -43,8 +44,10 @@ export const useSessionDetail = (sessionId: string) => {
   });
 };
 
-/** Every session, newest first, one page at a time. */
-export const useSessionPages = () => {
+const joinPages = ({ pages }: InfiniteData<Session[]>) => pages.flat();
+
+/** The sessions loaded so far, newest first. `fetchNextPage` loads more. */
+export const useSessionList = () => {
   const { sessionRepository } = useDependencies();
   return useInfiniteQuery({
     queryKey: ["sessions", "pages"],
@@ -53,6 +56,7 @@ export const useSessionPages = () => {
     initialPageParam: 0,
     getNextPageParam: (lastPage, _pages, lastOffset) =>
       lastPage.length === SESSION_PAGE_SIZE ? lastOffset + SESSION_PAGE_SIZE : null,
+    select: joinPages,
   });
 };
 
@@ -68,7 +72,7 @@ export const useLatestSession = () => {
 /** The trend in the practice language; null until a session in it has a rate. */
 export const useTrend = () => {
   const { sessionRepository } = useDependencies();
-  const language = usePreference("language");
+  const [language] = usePreference("language");
   return useQuery({
     queryKey: ["sessions", "trend", language],
     queryFn: () => sessionRepository.listTrendSessions(language, TREND_SESSION_LIMIT),
@@ -87,8 +91,8 @@ export const useSessionComparison = ({ id, language, sensitivity }: Session) => 
 /** The best test score with the current language and sensitivity. */
 export const useBestTestScore = () => {
   const { sessionRepository } = useDependencies();
-  const language = usePreference("language");
-  const sensitivity = usePreference("sensitivity");
+  const [language] = usePreference("language");
+  const [sensitivity] = usePreference("sensitivity");
   return useQuery({
     queryKey: ["sessions", "best-test-score", language, sensitivity],
     queryFn: () => sessionRepository.getBestTestScore({ language, sensitivity }),

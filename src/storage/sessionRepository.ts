@@ -12,11 +12,19 @@ import {
   readTrendSessions,
   type DetectionSettings,
 } from "./sessionHistory";
-import { readChildRecords, readHesitations, readPeaks, readSessions } from "./sessionRows";
+import {
+  countCautiousPhrases,
+  readChildRecords,
+  readHesitations,
+  readPeaks,
+  readSegments,
+  readSessions,
+} from "./sessionRows";
 import type { SqlClient, SqlReader } from "./sqlClient";
 
-/** What the player draws. It leaves out the words, which are most of a long session's data. */
-export type SessionOverview = Session & Pick<SessionDetail, "hesitations" | "peaks">;
+/** What a session's screen draws first. It has no words, which are most of a long session's data. */
+export type SessionOverview = Session &
+  Pick<SessionDetail, "hesitations" | "peaks" | "segments"> & { cautiousPhraseCount: number };
 
 export type StorageUsage = { usedBytes: number; sessionCount: number };
 
@@ -61,6 +69,8 @@ export const createSessionRepository = ({ sql, audioFileStore }: Dependencies) =
       readSessionWith(sessionId, async (reader) => ({
         hesitations: await readHesitations(reader, sessionId),
         peaks: await readPeaks(reader, sessionId),
+        segments: await readSegments(reader, sessionId),
+        cautiousPhraseCount: await countCautiousPhrases(reader, sessionId),
       })),
 
     getSessionDetail: (sessionId: string): Promise<SessionDetail | null> =>

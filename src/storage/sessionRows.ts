@@ -8,6 +8,7 @@ import {
   type Hesitation,
   type Session,
   type SessionDetail,
+  type TranscriptSegment,
 } from "@/src/domain/session";
 import type { SqlValue } from "@/src/services/database/database";
 
@@ -47,7 +48,6 @@ const segmentSchema = z.object({
   startMs: z.number(),
   endMs: z.number(),
   status: z.enum(SEGMENT_STATUSES),
-  wordsJson: z.string(),
 });
 
 const wordsSchema = z.array(z.object({ text: z.string(), startMs: z.number(), endMs: z.number() }));
@@ -77,6 +77,23 @@ export const readHesitations = (sql: SqlReader, sessionId: string): Promise<Hesi
     [sessionId],
   );
 
+export const readSegments = (sql: SqlReader, sessionId: string): Promise<TranscriptSegment[]> =>
+  sql.query(
+    segmentSchema,
+    `SELECT start_ms AS startMs, end_ms AS endMs, status
+     FROM transcript_segments WHERE session_id = ? ORDER BY start_ms`,
+    [sessionId],
+  );
+
+export const countCautiousPhrases = async (sql: SqlReader, sessionId: string): Promise<number> => {
+  const [{ phraseCount }] = await sql.query(
+    z.object({ phraseCount: z.number() }),
+    "SELECT COUNT(*) AS phraseCount FROM cautious_phrases WHERE session_id = ?",
+    [sessionId],
+  );
+  return phraseCount;
+};
+
 export const readPeaks = async (sql: SqlReader, sessionId: string): Promise<Uint8Array> => {
   const chunks = await sql.query(
     z.object({ startIndex: z.number(), peaks: z.custom<Uint8Array>(ArrayBuffer.isView) }),
@@ -101,10 +118,9 @@ export const readChildRecords = async (
     "SELECT transcript FROM sessions WHERE id = ?",
     [sessionId],
   );
-  const segments = await sql.query(
-    segmentSchema,
-    `SELECT start_ms AS startMs, end_ms AS endMs, status, words_json AS wordsJson
-     FROM transcript_segments WHERE session_id = ? ORDER BY start_ms`,
+  const wordRows = await sql.query(
+    z.object({ wordsJson: z.string() }),
+    "SELECT words_json AS wordsJson FROM transcript_segments WHERE session_id = ? ORDER BY start_ms",
     [sessionId],
   );
   const pauses = await sql.query(
@@ -121,10 +137,10 @@ export const readChildRecords = async (
 
   return {
     transcript,
-    segments: segments.map(({ startMs, endMs, status }) => ({ startMs, endMs, status })),
-    words: segments.flatMap(({ wordsJson }) => wordsSchema.parse(JSON.parse(wordsJson))),
+    words: wordRows.flatMap(({ wordsJson }) => wordsSchema.parse(JSON.parse(wordsJson))),
     pauses,
     coachTips,
+    segments: await readSegments(sql, sessionId),
     hesitations: await readHesitations(sql, sessionId),
     peaks: await readPeaks(sql, sessionId),
   };

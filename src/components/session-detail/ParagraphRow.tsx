@@ -1,0 +1,82 @@
+import { memo, useCallback, useMemo } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { useStore } from "zustand";
+
+import type { SessionDetail } from "@/src/domain/session";
+import {
+  findRangeIndex,
+  listParagraphItems,
+  type TranscriptItem,
+  type TranscriptParagraph,
+} from "@/src/domain/transcriptLayout";
+import { useFormatters } from "@/src/hooks/useFormatters";
+import { createThemedStyles, LAYOUT } from "@/src/theme/theme";
+
+import { TOKEN_PADDING, TranscriptToken } from "./TranscriptToken";
+import type { SessionPlayer } from "./useSessionPlayer";
+
+/** As playback moves to the next word, two tokens render instead of the whole paragraph. */
+const MemoizedToken = memo(TranscriptToken);
+
+type Props = { session: SessionDetail; paragraph: TranscriptParagraph; player: SessionPlayer };
+
+export const ParagraphRow = ({ session, paragraph, player }: Props) => {
+  const { t } = useTranslation("sessionDetail");
+  const { formatSeconds } = useFormatters();
+  const styles = useStyles();
+  const { isAudioMissing, playFrom, playHesitation } = player;
+  const items = useMemo(() => listParagraphItems(session, paragraph), [session, paragraph]);
+  const currentIndex = useStore(player.store, ({ positionMs }) =>
+    findRangeIndex(items, positionMs),
+  );
+
+  const playItem = useCallback(
+    (item: TranscriptItem) =>
+      item.kind === "hesitation" ? playHesitation(item.hesitationIndex) : playFrom(item.startMs),
+    [playFrom, playHesitation],
+  );
+  const getSpokenText = (item: TranscriptItem) => {
+    switch (item.kind) {
+      case "word":
+        return item.text;
+      case "cautious-phrase":
+        return t("transcript.spoken.cautiousPhrase", { text: item.text });
+      case "hesitation":
+        return t("transcript.spoken.hesitation", { text: item.text });
+      case "pause":
+        return t("transcript.spoken.pause", { length: formatSeconds(item.endMs - item.startMs) });
+    }
+  };
+
+  return (
+    <View
+      accessible
+      aria-label={items.map(getSpokenText).join(" ")}
+      accessibilityHint={isAudioMissing ? undefined : t("transcript.playHint")}
+      accessibilityActions={isAudioMissing ? [] : [{ name: "activate" }]}
+      onAccessibilityAction={() => playFrom(session.words[paragraph.startWordIndex].startMs)}
+      style={styles.paragraph}
+      testID="transcript-paragraph"
+    >
+      {items.map((item, index) => (
+        <MemoizedToken
+          key={index}
+          item={item}
+          isCurrent={index === currentIndex}
+          onPress={isAudioMissing ? undefined : playItem}
+        />
+      ))}
+    </View>
+  );
+};
+
+const useStyles = createThemedStyles((colors) => ({
+  paragraph: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    paddingHorizontal: LAYOUT.cardPadding - TOKEN_PADDING,
+    paddingVertical: 6,
+    backgroundColor: colors.card,
+  },
+}));

@@ -1,0 +1,92 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+
+import { AppText } from "@/src/components/ui/AppText";
+import { Touchable } from "@/src/components/ui/Touchable";
+import { LANGUAGE_NAMES } from "@/src/domain/language";
+import { computeHesitationRate } from "@/src/domain/rate";
+import type { Session } from "@/src/domain/session";
+import { useFormatters } from "@/src/hooks/useFormatters";
+import { usePreference } from "@/src/hooks/usePreference";
+import { LAYOUT } from "@/src/theme/theme";
+
+/** With less width than this for the title, the figures wrap below it. */
+const MIN_TITLE_WIDTH = 130;
+
+type Props = { session: Session; onPress: () => void; onDelete: () => void };
+
+export const SessionRow = ({ session, onPress, onDelete }: Props) => {
+  const { t } = useTranslation("sessions");
+  const { formatDateTime, formatDecimal, formatDuration } = useFormatters();
+  const { fontScale } = useWindowDimensions();
+  const [practiceLanguage] = usePreference("language");
+
+  const { title, testScore, speechRange } = session;
+  const titleParts = testScore === null ? [title] : [title, t("row.score", { score: testScore })];
+  const rate = speechRange ? computeHesitationRate(session) : null;
+  const missingRateText = t(speechRange ? "row.tooShort" : "row.noSpeech");
+  const dateText = formatDateTime(session.createdAt);
+  const durationText = formatDuration(session.durationMs);
+  const countText = t("row.hesitationCount", { count: session.hesitationCount });
+  const tags = [
+    session.language !== practiceLanguage && LANGUAGE_NAMES[session.language],
+    session.endReason === "recovered" && t("row.recovered"),
+  ].filter(Boolean);
+  const spokenParts = [
+    ...titleParts,
+    dateText,
+    t("row.spokenDuration", { duration: durationText }),
+    countText,
+    rate === null ? missingRateText : t("row.spokenRate", { rate: formatDecimal(rate) }),
+    ...tags,
+  ];
+
+  return (
+    <Touchable
+      aria-label={spokenParts.join(", ")}
+      accessibilityActions={[{ name: "delete", label: t("row.delete") }]}
+      onAccessibilityAction={({ nativeEvent }) => nativeEvent.actionName === "delete" && onDelete()}
+      onPress={onPress}
+      style={styles.row}
+      testID="session-row"
+    >
+      <View style={[styles.description, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>
+        <AppText weight="semibold">{titleParts.join(" · ")}</AppText>
+        <AppText variant="footnote" color="secondaryText">
+          {[dateText, durationText, ...tags].join(" · ")}
+        </AppText>
+      </View>
+      <View style={styles.figures}>
+        {rate === null ? (
+          <AppText variant="callout" weight="semibold" color="secondaryText">
+            {missingRateText}
+          </AppText>
+        ) : (
+          <View style={styles.rate}>
+            <AppText variant="heading">{formatDecimal(rate)}</AppText>
+            <AppText variant="footnote" color="secondaryText">
+              {t("row.perMinute")}
+            </AppText>
+          </View>
+        )}
+        <AppText variant="footnote" color="secondaryText">
+          {countText}
+        </AppText>
+      </View>
+    </Touchable>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: LAYOUT.gap,
+    paddingHorizontal: LAYOUT.cardPadding,
+    paddingVertical: 13,
+  },
+  description: { flexGrow: 1, flexShrink: 1 },
+  figures: { marginLeft: "auto", alignItems: "flex-end" },
+  rate: { flexDirection: "row", alignItems: "baseline", gap: 4 },
+});
