@@ -44,3 +44,6 @@ export const joinWords = (words: readonly Pick<Word, "text">[]): string => {
     })
     .join("");
 };
+
+/** Removes the punctuation that would dangle at the end of a quotation. "?" and "!" stay. */
+export const trimTrailingPunctuation = (text: string): string => text.replace(/[\s.,;:…]+$/, "");

@@ -12,6 +12,15 @@ export type PhraseDefinition = {
   rules?: ContextRule[];
 };
 
+/**
+ * A phrase has several definitions when its wordings need different rules. Ids are unique across
+ * languages, because they are the translation keys of the advice.
+ */
+export type PhraseCatalog<Id extends string = string> = Record<
+  Id,
+  PhraseDefinition | PhraseDefinition[]
+>;
+
 export type Grammar = {
   /** Maps a token to its full form, separated by spaces. */
   contractions: Record<string, string>;

@@ -1,4 +1,4 @@
-import { markCautious, markLiteral, OTHERWISE_LITERAL, type PhraseDefinition } from "./catalog";
+import { markCautious, markLiteral, OTHERWISE_LITERAL, type PhraseCatalog } from "./catalog";
 
 /** "When I'm not sure, I ask" describes a habit and weakens no claim. */
 const HABIT_RULE = markLiteral("<subordinator> _", "every|each|any time _", "the more _");
@@ -80,7 +80,6 @@ const SOFTENED_ADJECTIVE_RULES = [
   ),
 ];
 
-/** Ids are unique across languages, because they are the translation keys of the advice. */
 export const ENGLISH_PHRASES = {
   // Opinions
   iThink: {
@@ -434,4 +433,4 @@ export const ENGLISH_PHRASES = {
     ],
     rules: [markLiteral("_ for|financially|commercially", "why|how|when _")],
   },
-} satisfies Record<string, PhraseDefinition>;
+} satisfies PhraseCatalog;

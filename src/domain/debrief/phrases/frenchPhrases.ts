@@ -1,4 +1,4 @@
-import { markCautious, markLiteral, OTHERWISE_LITERAL, type PhraseDefinition } from "./catalog";
+import { markCautious, markLiteral, OTHERWISE_LITERAL, type PhraseCatalog } from "./catalog";
 
 /** "Quand je ne suis pas sûr, je demande" describes a habit and weakens no claim. */
 const HABIT_RULE = markLiteral("^même <subordinator> _", "fois|dès|tant que _");
@@ -177,28 +177,32 @@ export const FRENCH_PHRASES = {
   },
 
   // Probability
-  peutEtre: {
-    patterns: ["peut - être"],
-    // Recognizers also misspell the verb with a hyphen: "ça peut-être utile".
-    rules: [markLiteral("<break>|<conjunction>|que ça|cela|il|on ne? _ ^<break>|pas|que|mais")],
-  },
-  peutEtreQue: {
-    patterns: ["peut être"],
-    // Without its hyphen it is the verb, unless the clause has another verb or no subject.
-    rules: [
-      markLiteral("ne|qui|ça|cela _ ^<break>", "^- il|elle|on _", "<determiner> * _ ^<break>"),
-      markLiteral("que <subject> *? <verb>|<verbEnding> _ ^<break>|pas|un|une|trop"),
-      markCautious(
-        "<end> _",
-        "<verb>|<verbEnding> <adverb>? _",
-        "- <subject> _",
-        "<end> <conjunction>|oui|non|bon|enfin ,? _",
-        "_ <break>|que|pas|même|parce|<number>|<digits>|je|on|il",
-        "_ * - t|<subject>",
-      ),
-      OTHERWISE_LITERAL,
-    ],
-  },
+  peutEtre: [
+    {
+      patterns: ["peut - être"],
+      // Recognizers also misspell the verb with a hyphen: "ça peut-être utile".
+      rules: [markLiteral("<break>|<conjunction>|que ça|cela|il|on ne? _ ^<break>|pas|que|mais")],
+    },
+    {
+      patterns: ["peut être"],
+      // Without its hyphen it is the verb, unless the clause has another verb or no subject.
+      rules: [
+        markLiteral("ne|qui|ça|cela _ ^<break>", "^- il|elle|on _"),
+        markLiteral("que <subject> *? <verb>|<verbEnding> _ ^<break>|pas|un|une|trop"),
+        markCautious(
+          "<end> _",
+          "<verb>|<verbEnding> <adverb>? _",
+          "- <subject> _",
+          "<end> <conjunction>|oui|non|bon|enfin ,? _",
+          "_ <break>|pas|parce|je|on|il",
+          "_ * - t|<subject>",
+        ),
+        markLiteral("<determiner> * _"),
+        markCautious("_ que|même|<number>|<digits>"),
+        OTHERWISE_LITERAL,
+      ],
+    },
+  ],
   probablement: { patterns: ["probablement|vraisemblablement"] },
   sansDoute: { patterns: ["sans doute"], rules: [markLiteral("_ aucun|possible|ni")] },
   surement: {
@@ -396,4 +400,4 @@ export const FRENCH_PHRASES = {
       "je espère que je ai été clair|claire",
     ],
   },
-} satisfies Record<string, PhraseDefinition>;
+} satisfies PhraseCatalog;

@@ -1,7 +1,7 @@
 import type { Language } from "@/src/domain/language";
 import type { Word } from "@/src/domain/session";
 
-import type { Grammar, PhraseDefinition } from "./catalog";
+import type { Grammar, PhraseCatalog, PhraseDefinition } from "./catalog";
 import {
   type Context,
   createPatternCompiler,
@@ -18,6 +18,7 @@ export type PhraseMatcher<Id> = (words: readonly Word[]) => PhraseMatch<Id>[];
 
 type Candidate<Id> = {
   id: Id;
+  firstTokens: string[];
   slots: Slot[];
   rules: { isCautious: boolean; contexts: Context[] }[];
 };
@@ -25,11 +26,21 @@ type Candidate<Id> = {
 const matchAnyContext = (contexts: Context[], tokens: Token[], range: TokenRange): boolean =>
   contexts.some((context) => matchContext(context, tokens, range));
 
+const indexByFirstToken = <Id>(candidates: Candidate<Id>[]): Map<string, Candidate<Id>[]> => {
+  const index = new Map<string, Candidate<Id>[]>();
+  for (const candidate of candidates) {
+    for (const text of candidate.firstTokens) {
+      index.set(text, [...(index.get(text) ?? []), candidate]);
+    }
+  }
+  return index;
+};
+
 /** Compiles a catalog into a function that finds its cautious uses in one pass over the words. */
 export const createPhraseMatcher = <Id extends string>(
   language: Language,
   grammar: Grammar,
-  phrases: Record<Id, PhraseDefinition>,
+  catalog: PhraseCatalog<Id>,
 ): PhraseMatcher<Id> => {
   const { compilePattern, compileContext } = createPatternCompiler(grammar.wordClasses);
   const contractions = new Map(
@@ -38,19 +49,26 @@ export const createPhraseMatcher = <Id extends string>(
   const sentenceEndContexts = grammar.sentenceEndContexts.map(compileContext);
   const segmentCutContexts = grammar.segmentCutContexts.map(compileContext);
 
-  const candidatesByFirstToken = new Map<string, Candidate<Id>[]>();
-  for (const id in phrases) {
-    const rules = [...grammar.commonRules, ...(phrases[id].rules ?? [])].map((rule) => ({
+  const compileDefinition = (id: Id, definition: PhraseDefinition): Candidate<Id>[] => {
+    const rules = [...grammar.commonRules, ...(definition.rules ?? [])].map((rule) => ({
       isCautious: rule.isCautious,
       contexts: rule.contexts.map(compileContext),
     }));
-    for (const pattern of phrases[id].patterns) {
-      const candidate = { id, slots: compilePattern(pattern), rules };
-      for (const text of normalizeText(pattern).split(" ")[0].split("|")) {
-        candidatesByFirstToken.set(text, [...(candidatesByFirstToken.get(text) ?? []), candidate]);
-      }
-    }
-  }
+    return definition.patterns.map((pattern) => ({
+      id,
+      firstTokens: normalizeText(pattern).split(" ")[0].split("|"),
+      slots: compilePattern(pattern),
+      rules,
+    }));
+  };
+
+  const candidatesByFirstToken = indexByFirstToken(
+    (Object.keys(catalog) as Id[]).flatMap((id) =>
+      [catalog[id]]
+        .flat()
+        .flatMap((definition) => compileDefinition(id, definition as PhraseDefinition)),
+    ),
+  );
 
   /** A full stop that matches neither list stays: it ends a context, but a phrase can span it. */
   const resolveFullStops = (tokens: Token[]): Token[] =>

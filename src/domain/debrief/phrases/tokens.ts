@@ -19,12 +19,14 @@ export type Token = {
 };
 
 const HYPHENS = "\\-\u00AD\u2010\u2011\u2012\u2013\u2043\u2212\uFE63\uFF0D";
+// Babel compiles Unicode property escapes only in regular expression literals.
+const ALPHANUMERIC = /[\p{L}\p{M}\p{N}]/u.source;
 // Unicode classifies some apostrophes as letters.
-const LETTERS = `(?:(?![${APOSTROPHES}])[\\p{L}\\p{M}\\p{N}])+`;
+const LETTERS = `(?:(?![${APOSTROPHES}])${ALPHANUMERIC})+`;
 
 /** Groups: a number or word; the hyphen that joins it to the next one; a punctuation mark. */
 const LEXEME = new RegExp(
-  `(\\d+(?:[.,]\\d+)+|${LETTERS})([${HYPHENS}](?=[\\p{L}\\p{N}]))?|(\\.+|[!?,;:…—()${HYPHENS}])`,
+  `(\\d+(?:[.,]\\d+)+|${LETTERS})([${HYPHENS}](?=${ALPHANUMERIC}))?|(\\.+|[!?,;:…—()${HYPHENS}])`,
   "gu",
 );
 

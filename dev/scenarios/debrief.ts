@@ -1,0 +1,102 @@
+import { createSampleSession } from "@/dev/samples/createSampleSession";
+import { insertSampleSession } from "@/dev/samples/insertSampleSession";
+import type { SessionDetail } from "@/src/domain/session";
+import type { TranscriberAvailability } from "@/src/services/transcriber/transcriber";
+
+import type { ArrangeContext, Scenario, Scenarios } from "./scenario";
+
+const COACH_TIPS = {
+  en: ["Good start. Now give one number.", "Name the result before the method."],
+  fr: ["Bon début. Donnez maintenant un chiffre.", "Annoncez le résultat avant la méthode."],
+};
+
+type Options = {
+  getOverrides?: (context: ArrangeContext) => Partial<SessionDetail>;
+  /** Of an earlier session; null stores none. */
+  previousHesitationCount?: number | null;
+  availability?: TranscriberAvailability;
+  act?: Scenario["act"];
+};
+
+const createScenario = ({
+  getOverrides,
+  previousHesitationCount = 10,
+  availability = "available",
+  act,
+}: Options = {}): Scenario => ({
+  async arrange(context) {
+    const { services, language } = context;
+    services.transcriber.availability = availability;
+    if (previousHesitationCount !== null) {
+      await insertSampleSession(services, { language, hesitationCount: previousHesitationCount });
+    }
+    const session = await insertSampleSession(services, { language, ...getOverrides?.(context) });
+    return [{ name: "Debrief", params: { sessionId: session.id } }];
+  },
+  act,
+});
+
+const createUntranscribedScenario = (
+  availability: TranscriberAvailability,
+  act?: Scenario["act"],
+) => createScenario({ getOverrides: () => ({ transcript: null }), availability, act });
+
+const getPartialTranscript = ({ language }: ArrangeContext): Partial<SessionDetail> => {
+  const { segments } = createSampleSession({ language });
+  return {
+    segments: segments.map((segment, index) =>
+      index >= 5 && index < 8 ? { ...segment, status: "failed" } : segment,
+    ),
+  };
+};
+
+export const debriefScenarios: Scenarios = {
+  "debrief-full": createScenario(),
+  "debrief-pace": createScenario({ act: ({ scrollTo }) => scrollTo("pace-card") }),
+  "debrief-phrases": createScenario({
+    async act({ press, scrollTo }) {
+      await press("expand-phrases");
+      await scrollTo("phrases-card");
+    },
+  }),
+  "debrief-playing": createScenario({
+    async act({ press, scrollTo }) {
+      await press("play-hesitations");
+      await scrollTo("hesitations-card");
+    },
+  }),
+  "debrief-coach-tips": createScenario({
+    getOverrides: ({ language }) => ({
+      coachTips: COACH_TIPS[language].map((text, index) => ({
+        text,
+        offsetMs: (index + 1) * 41_000,
+      })),
+    }),
+    act: ({ scrollTo }) => scrollTo("coach-tips-card"),
+  }),
+  "debrief-first-session": createScenario({ previousHesitationCount: null }),
+  "debrief-no-hesitations": createScenario({ getOverrides: () => ({ hesitationCount: 0 }) }),
+  "debrief-many-hesitations": createScenario({ getOverrides: () => ({ hesitationCount: 22 }) }),
+  "debrief-short": createScenario({
+    getOverrides: () => ({ durationMs: 7000, hesitationCount: 1 }),
+  }),
+  "debrief-one-hour": createScenario({ getOverrides: () => ({ durationMs: 3_600_000 }) }),
+  "debrief-no-speech": createScenario({
+    getOverrides: () => ({ durationMs: 20_000, speechRange: null }),
+  }),
+  "debrief-ended-by-quota": createScenario({ getOverrides: () => ({ endReason: "quota" }) }),
+  "debrief-transcript-finishing": createUntranscribedScenario(
+    "available",
+    async ({ services, press }) => {
+      services.transcriber.replies.push("hang");
+      await press("transcribe-now");
+    },
+  ),
+  "debrief-transcript-partial": createScenario({ getOverrides: getPartialTranscript }),
+  "debrief-transcript-missing": createUntranscribedScenario("available"),
+  "debrief-transcript-permission": createUntranscribedScenario("permission-undetermined"),
+  "debrief-transcript-denied": createUntranscribedScenario("permission-denied"),
+  "debrief-transcript-download": createUntranscribedScenario("language-not-installed"),
+  "debrief-transcript-dictation-off": createUntranscribedScenario("service-disabled"),
+  "debrief-transcript-unsupported": createUntranscribedScenario("unsupported"),
+};

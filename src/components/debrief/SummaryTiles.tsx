@@ -1,0 +1,92 @@
+import type { TFunction } from "i18next";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import type { Findings } from "@/src/domain/debrief/findings";
+import type { PhraseSummary } from "@/src/domain/debrief/phraseSummary";
+import { useFormatters } from "@/src/hooks/useFormatters";
+import { LAYOUT } from "@/src/theme/theme";
+
+import { SummaryTile } from "./SummaryTile";
+
+type Props = { findings: Findings; durationMs: number };
+
+const describePhrases = (
+  t: TFunction<"debrief">,
+  { phrases, mostFrequentUses }: PhraseSummary,
+  isPartial: boolean,
+): string => {
+  if (phrases.length === 0) {
+    return t(isPartial ? "phrases.noneInPart" : "phrases.none");
+  }
+  const { text } = mostFrequentUses[0];
+  if (mostFrequentUses.length === phrases.length) {
+    return t("quote", { text });
+  }
+  const isDominant = mostFrequentUses.length >= Math.max(2, phrases.length / 2);
+  return t(isDominant ? "phrases.mostly" : "phrases.example", { text });
+};
+
+export const SummaryTiles = ({ findings, durationMs }: Props) => {
+  const { t } = useTranslation("debrief");
+  const { formatDecimal, formatDuration, formatSeconds } = useFormatters();
+  const { hesitationSummary, pace, pauseSummary, phraseSummary, transcriptCoverage } = findings;
+  const { rate } = hesitationSummary;
+  const { longestPause } = pauseSummary;
+  const isPending = transcriptCoverage.status === "pending";
+  const noTranscriptReason = t(isPending ? "transcript.pendingShort" : "transcript.needed");
+  const noPaceReason = findings.isShort || phraseSummary ? t("pace.tooShort") : noTranscriptReason;
+
+  return (
+    <View style={styles.grid}>
+      <SummaryTile
+        tone="hesitation"
+        title={t("hesitations.title")}
+        value={hesitationSummary.hesitations.length}
+        unit={t("hesitations.duration", { duration: formatDuration(durationMs) })}
+        detail={
+          rate === null
+            ? t("hesitations.noRate")
+            : t("hesitations.rate", { rate: formatDecimal(rate) })
+        }
+        testID="hesitations-tile"
+      />
+      <SummaryTile
+        tone="accent"
+        title={t("pace.title")}
+        value={pace && pace.wordsPerMinute}
+        unit={t("pace.unit")}
+        detail={pace ? t(`pace.verdict.${pace.verdict}`) : noPaceReason}
+        isBusy={isPending && !findings.isShort}
+        testID="pace-tile"
+      />
+      <SummaryTile
+        tone="positive"
+        title={t("pauses.title")}
+        value={pauseSummary.pauses.length}
+        detail={
+          longestPause
+            ? t("pauses.longest", { length: formatSeconds(longestPause.lengthMs) })
+            : t("pauses.none")
+        }
+        testID="pauses-tile"
+      />
+      <SummaryTile
+        tone="caution"
+        title={t("phrases.title")}
+        value={phraseSummary && phraseSummary.phrases.length}
+        detail={
+          phraseSummary
+            ? describePhrases(t, phraseSummary, transcriptCoverage.status === "partial")
+            : noTranscriptReason
+        }
+        isBusy={isPending}
+        testID="phrases-tile"
+      />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: "row", flexWrap: "wrap", gap: LAYOUT.gap },
+});
