@@ -1,5 +1,5 @@
 import { isEntitlementActive } from "@/src/domain/entitlement";
-import type { Preferences, PreferenceStore } from "@/src/storage/preferences";
+import type { Preferences } from "@/src/storage/preferences";
 
 export const FREE_ANALYSIS_COUNT = 3;
 export const FREE_LIVE_COACH_SESSION_COUNT = 3;
@@ -24,11 +24,3 @@ export const canStartLiveCoach = (preferences: Preferences, now: Date): boolean 
   isAiPermitted(preferences) &&
   preferences.liveCoachEnabled &&
   countRemainingLiveCoachSessions(preferences, now) > 0;
-
-/** Also turns the live coach off, so that a later consent to one analysis does not restart it. */
-export const revokeAiConsent = async (preferences: PreferenceStore): Promise<void> => {
-  await Promise.all([
-    preferences.setPreference("aiConsentAt", null),
-    preferences.setPreference("liveCoachEnabled", false),
-  ]);
-};

@@ -3,7 +3,7 @@ import { z } from "zod";
 import type { SentencePair } from "@/src/domain/aiAnalysis";
 import { AiRequestError } from "@/src/services/ai-coach/aiCoach";
 
-import { normalizeText } from "./normalizeText";
+import { normalizeSentence } from "./normalizeSentence";
 
 const MAX_PAIR_COUNT = 20;
 const MAX_SENTENCE_LENGTH = 2000;
@@ -37,9 +37,9 @@ const parseReply = <Reply>(schema: z.ZodType<Reply>, reply: unknown): Reply => {
 export const parseAnalysisReply = (reply: unknown, transcript: string): SentencePair[] => {
   const { pairs } = parseReply(analysisReplySchema, reply);
 
-  const paddedTranscript = ` ${normalizeText(transcript)} `;
+  const paddedTranscript = ` ${normalizeSentence(transcript)} `;
   const quotedPairs = pairs.filter(({ original }) =>
-    paddedTranscript.includes(` ${normalizeText(original)} `),
+    paddedTranscript.includes(` ${normalizeSentence(original)} `),
   );
   // An empty result reads as "nothing to improve", which this reply did not say.
   if (pairs.length > 0 && quotedPairs.length === 0) {
@@ -51,8 +51,10 @@ export const parseAnalysisReply = (reply: unknown, transcript: string): Sentence
 
   const pairsByOriginal = new Map(
     quotedPairs
-      .filter(({ original, improved }) => normalizeText(original) !== normalizeText(improved))
-      .map((pair) => [normalizeText(pair.original), pair]),
+      .filter(
+        ({ original, improved }) => normalizeSentence(original) !== normalizeSentence(improved),
+      )
+      .map((pair) => [normalizeSentence(pair.original), pair]),
   );
   return [...pairsByOriginal.values()];
 };

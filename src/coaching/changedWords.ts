@@ -2,7 +2,7 @@ import { type ArrayChange, diffArrays } from "diff";
 
 import type { SentencePair } from "@/src/domain/aiAnalysis";
 
-import { normalizeText } from "./normalizeText";
+import { normalizeSentence } from "./normalizeSentence";
 
 /** Consecutive words. Joined by spaces, the spans of a sentence give its text. */
 export type TextSpan = { text: string; isChanged: boolean };
@@ -23,7 +23,10 @@ export const findChangedWords = ({
 }: SentencePair): Record<keyof SentencePair, TextSpan[]> => {
   const originalWords = original.split(" ");
   const improvedWords = improved.split(" ");
-  const changes = diffArrays(originalWords.map(normalizeText), improvedWords.map(normalizeText));
+  const changes = diffArrays(
+    originalWords.map(normalizeSentence),
+    improvedWords.map(normalizeSentence),
+  );
 
   return {
     original: createSpans(

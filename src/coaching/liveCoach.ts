@@ -1,3 +1,4 @@
+import { joinWords } from "@/src/domain/debrief/words";
 import type { Language } from "@/src/domain/language";
 import type { Word } from "@/src/domain/session";
 import type { Services } from "@/src/services/services";
@@ -25,8 +26,8 @@ type Dependencies = {
   preferences: PreferenceStore;
   sessionId: string;
   language: Language;
-  /** The session's recorded time, or null while it is paused or once it has ended. */
-  getListeningOffsetMs: () => number | null;
+  /** The session's recorded time, or null when no tip can be shown, as after a pause or its end. */
+  getTipOffsetMs: () => number | null;
   showTip: (text: string) => void;
 };
 
@@ -37,7 +38,7 @@ export const createLiveCoach = ({
   preferences,
   sessionId,
   language,
-  getListeningOffsetMs,
+  getTipOffsetMs,
   showTip,
 }: Dependencies): LiveCoach => {
   const aiClient = createAiClient({ aiCoach, preferences });
@@ -60,7 +61,7 @@ export const createLiveCoach = ({
   };
 
   const deliverTip = async (text: string) => {
-    const offsetMs = getListeningOffsetMs();
+    const offsetMs = getTipOffsetMs();
     if (offsetMs === null) return;
 
     showTip(text);
@@ -69,7 +70,7 @@ export const createLiveCoach = ({
 
   const requestTipIfDue = async () => {
     const isOnline = await networkMonitor.isOnline();
-    const offsetMs = getListeningOffsetMs();
+    const offsetMs = getTipOffsetMs();
     if (offsetMs === null) return;
 
     recentWords = recentWords.filter(({ startMs }) => startMs >= offsetMs - TRANSCRIPT_WINDOW_MS);
@@ -79,8 +80,7 @@ export const createLiveCoach = ({
     if (!isDue || !isOnline || !isAllowed()) return;
 
     lastRequestOffsetMs = offsetMs;
-    const transcript = recentWords.map(({ text }) => text).join(" ");
-    await deliverTip(await aiClient.requestTip(transcript, language));
+    await deliverTip(await aiClient.requestTip(joinWords(recentWords), language));
   };
 
   return {

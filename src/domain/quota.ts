@@ -1,12 +1,11 @@
-import {
-  addWeeks,
-  differenceInCalendarISOWeeks,
-  formatISO,
-  parseISO,
-  startOfISOWeek,
-} from "date-fns";
+import { addWeeks } from "date-fns/addWeeks";
+import { differenceInCalendarISOWeeks } from "date-fns/differenceInCalendarISOWeeks";
+import { formatISO } from "date-fns/formatISO";
+import { parseISO } from "date-fns/parseISO";
+import { startOfISOWeek } from "date-fns/startOfISOWeek";
 
-export const WEEKLY_QUOTA_MS = 600_000;
+export const WEEKLY_QUOTA_MINUTES = 10;
+export const WEEKLY_QUOTA_MS = WEEKLY_QUOTA_MINUTES * 60_000;
 
 export type UsageWeek = {
   /** A Monday as a calendar date (yyyy-MM-dd), so that a week is the same in every time zone. */

@@ -1,0 +1,77 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+
+import { countRemainingAnalyses } from "@/src/coaching/aiAccess";
+import { AppText } from "@/src/components/ui/AppText";
+import { Button } from "@/src/components/ui/Button";
+import { Notice } from "@/src/components/ui/Notice";
+import type { AiFailureReason } from "@/src/domain/aiAnalysis";
+import type { SessionDetail } from "@/src/domain/session";
+import { useDependencies } from "@/src/hooks/useDependencies";
+import { usePreference } from "@/src/hooks/usePreference";
+import { useTimeDependentValue } from "@/src/hooks/useTimeDependentValue";
+
+import { AnalyzeButton } from "./AnalyzeButton";
+
+const Explanation = ({ text }: { text: string }) => (
+  <AppText variant="callout" color="secondaryText">
+    {text}
+  </AppText>
+);
+
+type Props = { session: SessionDetail; failureReason?: AiFailureReason };
+
+/** Offers an analysis, or says why there can be none. */
+export const AnalysisRequest = ({ session, failureReason }: Props) => {
+  const { t } = useTranslation("coaching", { keyPrefix: "analysis" });
+  const navigation = useNavigation();
+  const { aiCoach } = useDependencies().services;
+  const [isAiCoachEnabled] = usePreference("aiCoachEnabled");
+  const remainingCount = useTimeDependentValue(countRemainingAnalyses);
+  const { id: sessionId, language, transcript, segments } = session;
+
+  if (!aiCoach.isConfigured) return <Explanation text={t("unavailable")} />;
+  if (!isAiCoachEnabled) {
+    return (
+      <>
+        <Explanation text={t("turnedOff")} />
+        <Button
+          variant="tinted"
+          label={t("turnOn")}
+          onPress={() => navigation.navigate("Settings")}
+        />
+      </>
+    );
+  }
+  if (segments.some(({ status }) => status === "queued")) {
+    return <Explanation text={t("finishingTranscript")} />;
+  }
+  if (transcript === null) {
+    const canTranscribe = segments.some(({ status }) => status === "failed");
+    return <Explanation text={t(canTranscribe ? "noTranscript" : "noWords")} />;
+  }
+
+  const appendOnFreeTier = (text: string, suffix: string) =>
+    remainingCount === Infinity ? text : `${text} ${suffix}`;
+
+  return (
+    <>
+      {failureReason === undefined ? (
+        <Explanation
+          text={appendOnFreeTier(t("privacy"), t("remaining", { count: remainingCount }))}
+        />
+      ) : (
+        <Notice
+          icon="triangle-exclamation"
+          title={t("failed")}
+          message={appendOnFreeTier(t(`failures.${failureReason}`), t("notCounted"))}
+          testID="analysis-failed"
+        />
+      )}
+      <AnalyzeButton
+        input={{ sessionId, transcript, language }}
+        isRetry={failureReason !== undefined}
+      />
+    </>
+  );
+};

@@ -1,0 +1,52 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+
+import { AppText } from "@/src/components/ui/AppText";
+import { Icon } from "@/src/components/ui/Icon";
+import { Mascot } from "@/src/components/ui/Mascot";
+import { useDependencies } from "@/src/hooks/useDependencies";
+
+const OFFLINE_BENEFITS = ["listening"] as const;
+const ALL_BENEFITS = [...OFFLINE_BENEFITS, "analysis", "liveCoach"] as const;
+
+/** On a shorter window, the mascot and the large title would push the prices off the screen. */
+const MIN_REGULAR_WINDOW_HEIGHT = 700;
+
+type Props = { title: string; subtitle?: string };
+
+export const PaywallBenefits = ({ title, subtitle }: Props) => {
+  const { t } = useTranslation("paywall");
+  const isCompact = useWindowDimensions().height < MIN_REGULAR_WINDOW_HEIGHT;
+  // A build without an AI URL must not sell the AI features.
+  const benefits = useDependencies().services.aiCoach.isConfigured
+    ? ALL_BENEFITS
+    : OFFLINE_BENEFITS;
+  return (
+    <View style={styles.container}>
+      {!isCompact && <Mascot pose="happy" size={92} />}
+      <AppText role="heading" variant={isCompact ? "title" : "largeTitle"} isCentered>
+        {title}
+      </AppText>
+      {subtitle !== undefined && (
+        <AppText variant="callout" color="secondaryText" isCentered>
+          {subtitle}
+        </AppText>
+      )}
+      <View style={styles.benefits}>
+        {benefits.map((benefit) => (
+          <View key={benefit} style={styles.benefit}>
+            <Icon name="check" size={16} color="positive" />
+            <AppText style={styles.benefitText}>{t(`benefits.${benefit}`)}</AppText>
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1, alignItems: "center", gap: 4, paddingBottom: 4 },
+  benefits: { maxWidth: "100%", gap: 8, marginTop: 10 },
+  benefit: { flexDirection: "row", alignItems: "center", gap: 10 },
+  benefitText: { flexShrink: 1 },
+});

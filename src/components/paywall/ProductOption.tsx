@@ -1,0 +1,84 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { AppText } from "@/src/components/ui/AppText";
+import { Icon } from "@/src/components/ui/Icon";
+import { Touchable } from "@/src/components/ui/Touchable";
+import type { Product } from "@/src/services/billing/billing";
+import { createThemedStyles, LAYOUT } from "@/src/theme/theme";
+
+import { useProductText } from "./useProductText";
+
+type Props = {
+  product: Product;
+  savingsPercent: number | null;
+  isSelected: boolean;
+  isDisabled: boolean;
+  onSelect: () => void;
+};
+
+export const ProductOption = ({
+  product,
+  savingsPercent,
+  isSelected,
+  isDisabled,
+  onSelect,
+}: Props) => {
+  const { t } = useTranslation("paywall");
+  const styles = useStyles();
+  const { name, detail, price, priceWithPeriod } = useProductText(product);
+  const description =
+    savingsPercent === null ? detail : t("detailWithSavings", { detail, percent: savingsPercent });
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      aria-label={`${name}, ${priceWithPeriod}, ${description}`}
+      disabled={isDisabled}
+      onPress={onSelect}
+      style={[styles.option, isSelected && styles.selectedOption]}
+      testID={`product-${product.kind}`}
+    >
+      <View style={[styles.radio, isSelected && styles.selectedRadio]}>
+        {isSelected && <Icon name="check" size={11} color="card" />}
+      </View>
+      <View style={styles.content}>
+        <View style={styles.text}>
+          <AppText variant="heading">{name}</AppText>
+          <AppText variant="footnote" color="secondaryText">
+            {description}
+          </AppText>
+        </View>
+        <AppText variant="heading">{price}</AppText>
+      </View>
+    </Touchable>
+  );
+};
+
+const useStyles = createThemedStyles((colors) => ({
+  option: {
+    minHeight: 70,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 14,
+    paddingHorizontal: 14,
+    paddingVertical: 10,
+    borderRadius: LAYOUT.radius,
+    borderWidth: 2,
+    borderColor: colors.track,
+  },
+  selectedOption: { borderColor: colors.accent, backgroundColor: colors.accentTint },
+  radio: {
+    width: 22,
+    height: 22,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: 11,
+    borderWidth: 2,
+    borderColor: colors.secondaryText,
+  },
+  selectedRadio: { borderColor: colors.accent, backgroundColor: colors.accent },
+  // A large or long price wraps below the name.
+  content: { flex: 1, flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: 8 },
+  text: { flexGrow: 1, flexBasis: "58%" },
+}));

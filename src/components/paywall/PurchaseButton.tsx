@@ -1,0 +1,29 @@
+import { useTranslation } from "react-i18next";
+
+import { AppText } from "@/src/components/ui/AppText";
+import { Button } from "@/src/components/ui/Button";
+import type { Product } from "@/src/services/billing/billing";
+
+import { useProductText } from "./useProductText";
+
+type Props = { product: Product; isPurchasing: boolean; isDisabled: boolean; onPress: () => void };
+
+/** States the price and period on the button, and the renewal and cancellation below it. */
+export const PurchaseButton = ({ product, isPurchasing, isDisabled, onPress }: Props) => {
+  const { t } = useTranslation("paywall");
+  const { priceWithPeriod, renewal } = useProductText(product);
+  return (
+    <>
+      <Button
+        label={isPurchasing ? t("purchasing") : t("continue", { price: priceWithPeriod })}
+        isBusy={isPurchasing}
+        isDisabled={isDisabled}
+        onPress={onPress}
+        testID="paywall-continue"
+      />
+      <AppText variant="footnote" color="secondaryText" isCentered>
+        {renewal}
+      </AppText>
+    </>
+  );
+};
