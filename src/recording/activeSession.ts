@@ -4,6 +4,7 @@ import type { PreferenceStore } from "@/src/storage/preferences";
 import type { Checkpoint, NewSession } from "@/src/storage/recordingRepository";
 
 import { createAudioPipeline, type Progress } from "./audioPipeline";
+import { logFailure } from "./logFailure";
 import type { QuotaTracker } from "./quotaTracker";
 import type { LiveEndReason } from "./recorderState";
 import { findReachedLimit } from "./sessionLimits";
@@ -36,7 +37,10 @@ export const openActiveSession = async (
   const writer = await openSessionWriter(dependencies, { ...settings, createdAt });
   let chargedMs = 0;
 
-  const handleStorageFailure = () => onEnd("storage-failure");
+  const handleStorageFailure = (error: unknown) => {
+    logFailure(error);
+    onEnd("storage-failure");
+  };
 
   const handleCheckpoint = (pcm: Int16Array, checkpoint: Checkpoint) => {
     const elapsedMs = checkpoint.durationMs;
@@ -62,7 +66,10 @@ export const openActiveSession = async (
     onDetection: () => services.feedback.play(preferences.getState().feedback),
     onProgress,
     onCheckpoint: handleCheckpoint,
-    onModelFailure: () => onEnd("model-failure"),
+    onModelFailure: (error) => {
+      logFailure(error);
+      onEnd("model-failure");
+    },
   });
 
   return {

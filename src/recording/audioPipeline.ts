@@ -33,7 +33,7 @@ type Options = Omit<AudioAnalyzerOptions, "listener"> & {
   /** Called at each multiple of `CHECKPOINT_INTERVAL_MS` and by `flush`, with the new audio. */
   onCheckpoint(pcm: Int16Array, checkpoint: Checkpoint): void;
   /** Inference failed. Audio is still passed on, without analysis. */
-  onModelFailure(): void;
+  onModelFailure(error: unknown): void;
 };
 
 export type AudioPipeline = {

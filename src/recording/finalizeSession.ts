@@ -55,12 +55,14 @@ export const finalizeSession = async (
   const tailRange = { startMs: storedPeaks.length * PEAK_INTERVAL_MS, endMs: durationMs };
   const tailPcm = decodePcm(await readWavRange(audioFileStore, audioPath, tailRange));
 
+  const mayLackLastCheckpoint = endReason === "recovered" || endReason === "storage-failure";
+
   await repository.finishSession(sessionId, {
     durationMs,
     endReason,
     testScore: session.isTest ? computeTestScore({ ...session, durationMs }) : null,
     peaks: Uint8Array.from([...storedPeaks, ...computePeaks(tailPcm)]),
-    tailSegment: findTailSegment(session, durationMs),
+    tailSegment: mayLackLastCheckpoint ? findTailSegment(session, durationMs) : null,
   });
   return true;
 };

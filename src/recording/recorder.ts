@@ -10,6 +10,7 @@ import {
   type ActiveSession,
   type ActiveSessionDependencies,
 } from "./activeSession";
+import { logFailure } from "./logFailure";
 import { obtainMicrophonePermission } from "./microphonePermission";
 import { startMonitoredCapture } from "./monitoredCapture";
 import {
@@ -77,7 +78,8 @@ export const createRecorder = (dependencies: Dependencies) => {
       session = null;
       onSessionChange(stoppedSession.id);
       setPhase(isSaved ? { status: "finished", endReason } : getPhaseWithoutAudio(endReason));
-    } catch {
+    } catch (error) {
+      logFailure(error);
       setPhase({ status: "save-failed", endReason });
     }
   };
@@ -155,9 +157,13 @@ export const createRecorder = (dependencies: Dependencies) => {
       capture = await startMonitoredCapture(microphone, {
         onSamples: activeSession.addSamples,
         onInterruption: () => enqueueForSession(() => pauseSession("interruption")),
-        onError: () => handleEnd("microphone-failure"),
+        onError: (error) => {
+          logFailure(error);
+          handleEnd("microphone-failure");
+        },
       });
-    } catch {
+    } catch (error) {
+      logFailure(error);
       return "microphone-unavailable";
     }
     setPhase({ status: "listening" });
@@ -166,11 +172,11 @@ export const createRecorder = (dependencies: Dependencies) => {
 
   const openSession = async (options: SessionOptions): Promise<StartFailure | null> => {
     const { language, sensitivity } = preferences.getState();
-    const isPermitted = await obtainMicrophonePermission(microphone).catch(() => false);
+    const isPermitted = await obtainMicrophonePermission(microphone).catch(logFailure);
     if (!isPermitted) {
       return "microphone-denied";
     }
-    model = await hesitationModel.load(language).catch(() => null);
+    model = await hesitationModel.load(language).catch(logFailure);
     if (!model) {
       return "model";
     }
@@ -179,7 +185,7 @@ export const createRecorder = (dependencies: Dependencies) => {
       model,
       onProgress: (progress) => store.setState(progress),
       onEnd: handleEnd,
-    }).catch(() => null);
+    }).catch(logFailure);
     if (!session) {
       return "storage";
     }

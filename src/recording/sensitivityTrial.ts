@@ -8,6 +8,7 @@ import type { Capture } from "@/src/services/microphone/microphone";
 import type { Services } from "@/src/services/services";
 import type { PreferenceStore } from "@/src/storage/preferences";
 
+import { logFailure } from "./logFailure";
 import { obtainMicrophonePermission } from "./microphonePermission";
 import { startMonitoredCapture } from "./monitoredCapture";
 
@@ -58,6 +59,11 @@ export const createSensitivityTrial = ({ services, preferences }: Dependencies) 
       }
     });
 
+  const handleError = (error: unknown) => {
+    logFailure(error);
+    void endTrial("failed");
+  };
+
   const handleDetection = () => {
     feedback.play(preferences.getState().feedback);
     store.setState((state) => ({ hesitationCount: state.hesitationCount + 1 }));
@@ -67,14 +73,11 @@ export const createSensitivityTrial = ({ services, preferences }: Dependencies) 
     const acceptedSamples = samples.subarray(0, remainingSampleCount);
     remainingSampleCount -= acceptedSamples.length;
     const remainingMs = Math.ceil(remainingSampleCount / SAMPLE_RATE_HZ) * 1000;
-    analyzer?.processSamples(acceptedSamples).then(
-      () => {
-        if (remainingMs !== store.getState().remainingMs) {
-          store.setState({ remainingMs });
-        }
-      },
-      () => endTrial("failed"),
-    );
+    analyzer?.processSamples(acceptedSamples).then(() => {
+      if (remainingMs !== store.getState().remainingMs) {
+        store.setState({ remainingMs });
+      }
+    }, handleError);
     if (remainingSampleCount === 0) {
       void endTrial("finished");
     }
@@ -95,7 +98,7 @@ export const createSensitivityTrial = ({ services, preferences }: Dependencies) 
     capture = await startMonitoredCapture(microphone, {
       onSamples: handleSamples,
       onInterruption: () => void endTrial("failed"),
-      onError: () => void endTrial("failed"),
+      onError: handleError,
     });
   };
 
@@ -107,7 +110,8 @@ export const createSensitivityTrial = ({ services, preferences }: Dependencies) 
     try {
       await startListening();
       store.setState({ status: "listening" });
-    } catch {
+    } catch (error) {
+      logFailure(error);
       await releaseResources();
       store.setState({ status: "failed" });
     }

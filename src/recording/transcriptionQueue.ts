@@ -17,6 +17,7 @@ import {
   type StoredSegment,
 } from "@/src/storage/transcriptRepository";
 
+import { logFailure } from "./logFailure";
 import { readWavRange, writeWavFile } from "./wavFile";
 import { alignWords } from "./wordTiming";
 
@@ -89,6 +90,8 @@ export const createTranscriptionQueue = ({ services, sql, onSessionChange }: Dep
     } catch (error) {
       if (error instanceof TranscriberUnavailableError) {
         store.setState({ lastUnavailability: error.availability });
+      } else {
+        logFailure(error);
       }
       return null;
     }
@@ -102,7 +105,8 @@ export const createTranscriptionQueue = ({ services, sql, onSessionChange }: Dep
     }
     try {
       await repository.saveSegmentResult(key, { words: event?.words ?? null, isLast });
-    } catch {
+    } catch (error) {
+      logFailure(error);
       // If the failure cannot be stored either, the next launch stores it.
       await Promise.allSettled([repository.saveSegmentResult(key, { words: null, isLast })]);
     }

@@ -11,7 +11,10 @@ const LIFETIME = { isPro: true, kind: "lifetime", expiresAt: null };
 const launchWithUsage = (listenedMs) =>
   launchRecorder({ preferences: { usageWeek: { weekStart: "2027-01-04", listenedMs } } });
 
-beforeEach(() => jest.useFakeTimers());
+beforeEach(() => {
+  jest.useFakeTimers();
+  jest.spyOn(console, "warn").mockImplementation();
+});
 afterEach(() => jest.useRealTimers());
 
 describe("a session", () => {

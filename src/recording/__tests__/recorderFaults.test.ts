@@ -33,7 +33,10 @@ const expectConsistentStorage = async (app) => {
   }
 };
 
-beforeEach(() => jest.useFakeTimers());
+beforeEach(() => {
+  jest.useFakeTimers();
+  jest.spyOn(console, "warn").mockImplementation();
+});
 afterEach(() => jest.useRealTimers());
 
 describe("a storage fault at any step from Start to the end of the save", () => {

@@ -21,7 +21,10 @@ const launchWithReplies = async (...replies) => {
 
 const getStatuses = (session) => session.segments.map((segment) => segment.status);
 
-beforeEach(() => jest.useFakeTimers());
+beforeEach(() => {
+  jest.useFakeTimers();
+  jest.spyOn(console, "warn").mockImplementation();
+});
 afterEach(() => jest.useRealTimers());
 
 it("joins the segments into the transcript and counts its words without fillers", async () => {
