@@ -33,6 +33,14 @@ const waitUntilLoaded = (player: ExpoPlayer, audioPath: string) =>
     }
   });
 
+const seekPlayer = (player: ExpoPlayer, positionMs: number) => {
+  // An unknown duration is reported as 0.
+  const durationMs = player.duration * 1000 || Infinity;
+  const targetMs = Math.max(0, Math.min(positionMs, durationMs - MIN_REMAINING_MS));
+  // The tolerances are zero because iOS defaults to infinite ones.
+  return player.seekTo(targetMs / 1000, 0, 0);
+};
+
 const releasePlayer = (player: ExpoPlayer) => {
   player.removeAllListeners("playbackStatusUpdate");
   // On Android, `release` alone leaves the player in the module's registry.
@@ -51,7 +59,6 @@ export const createNativeAudioPlayer = (dependencies: Dependencies): AudioPlayer
       releasePlayer(player);
       throw error;
     }
-    const maxPositionMs = Math.max(0, player.duration * 1000 - MIN_REMAINING_MS);
 
     player.addListener("playbackStatusUpdate", (status) => {
       if (status.didJustFinish) {
@@ -66,8 +73,7 @@ export const createNativeAudioPlayer = (dependencies: Dependencies): AudioPlayer
     });
 
     return {
-      // The tolerances are zero because iOS defaults to infinite ones.
-      seekTo: (positionMs) => player.seekTo(Math.min(positionMs, maxPositionMs) / 1000, 0, 0),
+      seekTo: (positionMs) => seekPlayer(player, positionMs),
       play: () => player.play(),
       pause: () => player.pause(),
       release: () => releasePlayer(player),

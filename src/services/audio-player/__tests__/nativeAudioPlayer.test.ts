@@ -82,6 +82,15 @@ describe("a playback", () => {
     expect(player.calls).toEqual(["seekTo(59.9, 0, 0)"]);
   });
 
+  it("seeks to the requested position while the duration is unknown", async () => {
+    const { playback, player } = await loadPlayback();
+    player.duration = 0;
+
+    await playback.seekTo(4250);
+
+    expect(player.calls).toEqual(["seekTo(4.25, 0, 0)"]);
+  });
+
   it.each([
     ["playing", true],
     ["waitingToPlayAtSpecifiedRate", true],

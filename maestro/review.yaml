@@ -1,0 +1,21 @@
+appId: app.uhno
+name: A saved session is played, renamed and deleted
+---
+- runFlow: subflows/open-home.yaml
+- runFlow: subflows/start-session.yaml
+- tapOn: { id: live-stop }
+- tapOn: { id: debrief-done }
+- scrollUntilVisible: { element: { id: sessions-card } }
+- tapOn: { id: sessions-card }
+- tapOn: { id: session-row }
+- tapOn: { id: toggle-playback }
+- assertNotVisible: { id: audio-missing }
+- tapOn: { id: rename-session }
+- eraseText: 60
+- inputText: Pitch rehearsal
+- tapOn: { id: rename-save }
+- assertNotVisible: { id: rename-sheet }
+- assertVisible: Pitch rehearsal
+- tapOn: { id: delete-session }
+- tapOn: { id: confirm-sheet-confirm }
+- assertVisible: { id: sessions-empty }
