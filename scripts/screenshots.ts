@@ -8,9 +8,10 @@ import { LANGUAGES } from "@/src/domain/language";
 import { getChromiumLaunchOptions } from "./preview/chromium";
 import { startPreviewServer } from "./preview/previewServer";
 import { writeContactSheet } from "./screenshots/contactSheet";
+import { findLayoutProblems } from "./screenshots/layoutAudit";
 import { createPageResizer, SIZES, type SizeName } from "./screenshots/variants";
 
-const USAGE = `Captures the screen states of dev/scenarios.
+const USAGE = `Captures the screen states of dev/scenarios, and fails on a console error or layout problem.
 
   --only PATTERN      scenarios whose name starts with this regular expression (default: all)
   --languages LIST    of en,fr (default: both)
@@ -22,6 +23,7 @@ const USAGE = `Captures the screen states of dev/scenarios.
   --url URL           use a running "npm run dev" server instead of starting one`;
 
 const IMAGES_PER_SHEET = 4;
+const MIN_TOUCH_SIZE = 44;
 const PAGE_TIMEOUT_MS = 300_000;
 const ANIMATION_DURATION_MS = 250;
 
@@ -62,8 +64,12 @@ const captureScreenshots = async () => {
   // Without Metro's sockets, a source edit does not reload the page during the run.
   await page.routeWebSocket(/./, () => {});
   const resizePage = await createPageResizer(page);
-  await page.goto(`${url}/?scenarios`, { timeout: PAGE_TIMEOUT_MS, waitUntil: "networkidle" });
-  await page.waitForFunction(() => "scenarioRunner" in globalThis);
+  await page.goto(`${url}/?scenarios`, { timeout: PAGE_TIMEOUT_MS });
+  // A bundling error ends the wait as well.
+  await Promise.race([
+    page.waitForFunction(() => "scenarioRunner" in globalThis, null, { timeout: PAGE_TIMEOUT_MS }),
+    new Promise((resolve) => page.once("pageerror", resolve)),
+  ]);
   const allNames = await page.evaluate(() => scenarioRunner.names);
 
   const imagePaths: string[] = [];
@@ -79,6 +85,9 @@ const captureScreenshots = async () => {
       await page.waitForTimeout(ANIMATION_DURATION_MS);
       for (const size of sizes) {
         await resizePage(size);
+        for (const problem of await page.evaluate(findLayoutProblems, MIN_TOUCH_SIZE)) {
+          reportError(`${name} (${language}, ${size}): ${problem}`);
+        }
         for (const theme of themes) {
           const imagePath = path.join(options.output, `${name}.${language}.${size}.${theme}.png`);
           await page.emulateMedia({ colorScheme: theme });
