@@ -15,6 +15,8 @@ type Options = {
   /** Of an earlier session; null stores none. */
   previousHesitationCount?: number | null;
   availability?: TranscriberAvailability;
+  /** The element whose presence shows that the session has loaded. */
+  readyTestID?: string;
   act?: Scenario["act"];
 };
 
@@ -22,6 +24,7 @@ const createScenario = ({
   getOverrides,
   previousHesitationCount = 10,
   availability = "available",
+  readyTestID = "debrief-headline",
   act,
 }: Options = {}): Scenario => ({
   async arrange(context) {
@@ -33,7 +36,10 @@ const createScenario = ({
     const session = await insertSampleSession(services, { language, ...getOverrides?.(context) });
     return [{ name: "Debrief", params: { sessionId: session.id } }];
   },
-  act,
+  async act(context) {
+    await context.waitForElement(readyTestID);
+    await act?.(context);
+  },
 });
 
 const createUntranscribedScenario = (
@@ -83,6 +89,7 @@ export const debriefScenarios: Scenarios = {
   "debrief-one-hour": createScenario({ getOverrides: () => ({ durationMs: 3_600_000 }) }),
   "debrief-no-speech": createScenario({
     getOverrides: () => ({ durationMs: 20_000, speechRange: null }),
+    readyTestID: "debrief-no-speech",
   }),
   "debrief-ended-by-quota": createScenario({ getOverrides: () => ({ endReason: "quota" }) }),
   "debrief-transcript-finishing": createUntranscribedScenario(

@@ -70,7 +70,7 @@ export const DebriefReport = ({ session, findings }: Props) => {
         <CoachTipsCard coachTips={session.coachTips} playback={playback} />
       )}
 
-      <AiAnalysisCard session={session} />
+      <AiAnalysisCard session={session} playback={playback} />
       <RowCard
         title={t("review.title")}
         description={t("review.description")}

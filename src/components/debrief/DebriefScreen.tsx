@@ -48,7 +48,12 @@ export const DebriefScreen = ({ route }: ScreenProps<"Debrief">) => {
     return (
       <DebriefLayout>
         <EndReasonNotice endReason={session.endReason} />
-        <MessageState pose="paused" title={t("noSpeech.title")} message={t("noSpeech.message")} />
+        <MessageState
+          pose="paused"
+          title={t("noSpeech.title")}
+          message={t("noSpeech.message")}
+          testID="debrief-no-speech"
+        />
       </DebriefLayout>
     );
   }

@@ -11,7 +11,13 @@ import { ExpandableList } from "./ExpandableList";
 import { FindingCard, MessageCard } from "./FindingCard";
 import { PlayableRow } from "./PlayableRow";
 
+const MAX_UNWRAPPED_LENGTH = 10;
+
 type Props = { phrases: PhraseFinding[]; isPartial: boolean; playback: SessionPlayback };
+
+/** Keeps a highlight on one line, unless it could overflow the row at a large text size. */
+const preventShortWrap = (text: string): string =>
+  text.length <= MAX_UNWRAPPED_LENGTH ? text.replaceAll(" ", "\u00A0") : text;
 
 export const PhrasesCard = ({ phrases, isPartial, playback }: Props) => {
   const { t } = useTranslation("debrief");
@@ -35,7 +41,7 @@ export const PhrasesCard = ({ phrases, isPartial, playback }: Props) => {
           {t("openQuote")}
           {phrase.excerpt.textBefore}
           <AppText weight="bold" color="caution" style={styles.highlight}>
-            {phrase.text}
+            {preventShortWrap(phrase.text)}
           </AppText>
           {phrase.excerpt.textAfter}
           {t("closeQuote")}

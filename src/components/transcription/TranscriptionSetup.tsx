@@ -44,7 +44,7 @@ export const TranscriptionSetup = ({ language }: Props) => {
         <Notice
           icon="hourglass-half"
           tone="accent"
-          title={t("downloading.title", values)}
+          title={t("downloading.title")}
           message={t("downloading.message")}
           // Android 13 reports success once its dialog opens, even if the user then dismisses it.
           action={

@@ -5,8 +5,8 @@ import { type CautiousPhrase, type CautiousPhraseId, findCautiousPhrases } from 
 import { LONG_PAUSE_MS } from "./pauses";
 import { joinWords, trimTrailingPunctuation } from "./words";
 
-const MAX_WORDS_BEFORE = 5;
-const MAX_WORDS_AFTER = 7;
+const MAX_WORDS_BEFORE = 4;
+const MAX_WORDS_AFTER = 8;
 
 const SENTENCE_FINAL_PUNCTUATION = /[.!?]["”»)]*$/;
 
@@ -21,13 +21,14 @@ export type PhraseSummary = {
   mostFrequentUses: PhraseFinding[];
 };
 
-/** Returns whether `words[index - 1]` and `words[index]` both exist in one sentence. */
-const isInsideSentence = (words: readonly Word[], index: number): boolean =>
+/** Returns whether `words[index]` follows a word, with no long pause or failed segment between. */
+const isContinuous = (words: readonly Word[], index: number): boolean =>
   index > 0 &&
   index < words.length &&
-  !SENTENCE_FINAL_PUNCTUATION.test(words[index - 1].text) &&
-  // Such a gap is a long pause or a failed segment.
   words[index].startMs - words[index - 1].endMs < LONG_PAUSE_MS;
+
+const isInsideSentence = (words: readonly Word[], index: number): boolean =>
+  isContinuous(words, index) && !SENTENCE_FINAL_PUNCTUATION.test(words[index - 1].text);
 
 const createExcerpt = (words: readonly Word[], phrase: CautiousPhrase): Excerpt => {
   const { startWordIndex, endWordIndex } = phrase;
@@ -35,7 +36,9 @@ const createExcerpt = (words: readonly Word[], phrase: CautiousPhrase): Excerpt 
   while (startIndex > startWordIndex - MAX_WORDS_BEFORE && isInsideSentence(words, startIndex)) {
     startIndex--;
   }
-  let endIndex = endWordIndex;
+  // A phrase alone between full stops was cut off by the end of its segment.
+  const isCutOff = startIndex === startWordIndex && isContinuous(words, endWordIndex);
+  let endIndex = isCutOff ? endWordIndex + 1 : endWordIndex;
   while (endIndex < endWordIndex + MAX_WORDS_AFTER && isInsideSentence(words, endIndex)) {
     endIndex++;
   }

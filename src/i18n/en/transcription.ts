@@ -37,7 +37,7 @@ export const transcription = {
     action: "Download",
   },
   downloading: {
-    title: "Downloading {{language}}…",
+    title: "Download in progress…",
     message:
       "Your phone may wait for Wi-Fi. You can keep practicing and transcribe your takes later.",
     action: "Ask again",

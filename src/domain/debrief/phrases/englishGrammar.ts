@@ -80,6 +80,13 @@ export const ENGLISH_GRAMMAR: Grammar = {
       explains feels fits gets gives goes grows happens has helps hurts keeps knows looks makes
       matters means needs pays proves says scares seems shows solves sounds speaks suits takes tells
       wants works worries`,
+    /** Frequent base forms that are rarely nouns. */
+    baseVerb: `agree become believe bring come do enjoy expect feel figure find forget get give go
+      grow hate have keep know learn let lose love make need prefer realize rely say see speak take
+      tell think trust try understand want`,
+    /** A plural noun or a verb in the third person. */
+    endsInS: /^[a-z]{2,}[^sui]s$/,
+    adjectiveEnding: /^[a-z]{2,}(ive|ous|ful|less|able|ible|ical|istic|ish|ated|ual)$/,
     gerund: /^(?!(some|any|no|every)thing$)[a-z]{2,}ing$/,
     adverb: `just also still really actually always already even only all both then now often
       sometimes usually honestly personally basically probably maybe not`,
@@ -128,6 +135,7 @@ export const ENGLISH_GRAMMAR: Grammar = {
     "<determiner>|<question>|<classifier> kind|sort of _",
     "<end>|<conjunction>|<subordinator> i think|believe|feel|imagine|assume|hope _",
     "<end>|<conjunction>|<subordinator> i feel like _",
+    "think _ about|of ^<number>|<digits>|a|that|those",
     "in a way _ that ^is|was",
     "<linking> a little|bit bit? _",
   ],

@@ -12,21 +12,27 @@ const THINK_RULES = [
   markLiteral("_ about <number>|<digits> things|questions|thing|problem"),
   markCautious(
     "_ about a? <number>|<digits>",
-    "_ about a|an <duration>",
+    "_ about a|an <duration> ^from|ahead",
     "_ of course",
     "_ back then|in",
+    "_ ahead|beyond|outside of? <determiner> * ,? <subject>|<determiner>|it|there",
+    "_ through <determiner> * ,? we",
     "_ <manner> <subject>",
     "_ in terms of * *? ,? <subject>|it",
   ),
   markLiteral(
-    "_ about|of|through|back|ahead|twice|beyond|outside|<manner>",
+    "_ about|of|through|back|ahead|twice|alike|beyond|outside|<manner>",
     "_ very|more|quite|pretty|so <manner>",
-    "_ often|more|less|most|mostly|mainly|first|also|only|much|daily about",
+    "_ more|less|most|first|also|only|much about",
+    "_ often|mostly|mainly|daily|sometimes about|of",
+    "<end>|<conjunction> _ and act|work|plan|speak|write|decide|learn|then",
     "_ a lot|bit|little about|before|<break>",
+    "_ a great|good deal about|before|<break>",
     "_ too|so much about|<break>",
     "_ every|all day about",
     "_ all the time",
     "_ out loud",
+    "_ out of the box",
     "_ on my feet",
     "_ for|to myself",
     "_ for a living|moment|while",
@@ -52,12 +58,14 @@ const KIND_OF_RULES = [
     "_ course",
     "_ you|him|her|them to|<break>",
     "very|how|too _",
-    "<be>|so|really _ the|<possessive> * to",
-    "what|whatever|a|an|the|any|some|every|each|no|another|one|<possessive>|<classifier> _",
+    "it|that <be> so|really? _ the|your team|company|manager|client|jury to",
+    "what|whatever|a|an|the|any|some|every|each|all|no|another|one|<possessive>|<classifier> _",
   ),
   markCautious(
     "_ <regularPast>|<verb> <object>|<determiner>|<particle>|<preposition>|<conjunction>|<break>",
     "_ <regularPast> everything|everyone|things|how|what",
+    "_ * me|us|him|them",
+    "that|this|which _ <endsInS> the|<possessive>|a|an",
     "_ makes|made sense",
     "_ <gradable> <break>|to|because|but|at|for",
   ),
@@ -65,6 +73,8 @@ const KIND_OF_RULES = [
   markCautious(
     "<linking>|<auxiliary>|<subject>|<pronoun>|<object>|<adverb>|<verb>|to|who _",
     "_ <regularPast>|<verb>|<gradable>|a|an|like",
+    "_ <baseVerb> <object>|<determiner>|<preposition>|<question>",
+    "^a|an <endsInS> _",
   ),
   markLiteral("<determiner>|what *? *? * _", "- * _"),
 ];
@@ -75,7 +85,7 @@ const SOFTENED_ADJECTIVE_RULES = [
     "_ too",
     "_ of a|an",
     "_ <gradable> <break>|<conjunction>|<preposition>|<subordinator>|<subject>|<adverb>|that|today",
-    "<linking> <adverb>? _ <gradable>|<regularPast>",
+    "<linking> <adverb>? _ <gradable>|<regularPast>|<adjectiveEnding>",
     "helped|contributed|improved|grew|increased|struggled _ <break>|<conjunction>|with|on|to",
   ),
 ];
@@ -120,7 +130,7 @@ export const ENGLISH_PHRASES = {
         "_ very|so much|strongly|deeply",
         "_ you|her|it|that|this <break>|<conjunction>|completely",
         "_ you|her|it when",
-        "_ <determiner> * <end>",
+        "_ <determiner> * <end>|when",
         "_ every word",
       ),
     ],
@@ -130,6 +140,7 @@ export const ENGLISH_PHRASES = {
     rules: [
       HABIT_RULE,
       TOPIC_RULE,
+      markCautious("_ a lot|few|couple"),
       markLiteral(
         "_ it|that <break>",
         "_ a|an|<gerund> *? *? *? <conjunction>|<subordinator>|<subject>|who|that",
@@ -169,7 +180,11 @@ export const ENGLISH_PHRASES = {
       HABIT_RULE,
       TOPIC_RULE,
       markLiteral("_ a|an|myself|<question>", "_ <object> <gerund>|as"),
-      markCautious("_ <subject>|<pronoun>|<break>|so", "_ * *? *? <auxiliary>|<verb>"),
+      markCautious(
+        "_ <subject>|<pronoun>|<break>|so",
+        "_ * *? *? <auxiliary>|<verb>",
+        "_ <determiner> * <endsInS>|<regularPast> *",
+      ),
       OTHERWISE_LITERAL,
     ],
   },
@@ -178,7 +193,7 @@ export const ENGLISH_PHRASES = {
     rules: [
       HABIT_RULE,
       TOPIC_RULE,
-      markCautious("_ <determiner> * <auxiliary>|<verb>|involves|includes|requires"),
+      markCautious("_ <determiner> * <auxiliary>|<verb>|<endsInS>"),
       markLiteral(
         "_ <determiner>? full|total|complete? responsibility|ownership|control|command|risk",
         "_ <determiner> *? role|position|duties",
@@ -207,14 +222,20 @@ export const ENGLISH_PHRASES = {
   },
 
   // Doubt
-  notSure: {
-    patterns: [
-      "i am <adverb>? not <degree>? sure|certain",
-      "i am not a|one? hundred|100 percent? sure|certain",
-      "i am <adverb>? unsure",
-    ],
-    rules: [HABIT_RULE],
-  },
+  notSure: [
+    {
+      patterns: [
+        "i am <adverb>? not <degree>? sure|certain",
+        "i am not a|one? hundred|100 percent? sure|certain",
+        "i am <adverb>? unsure",
+      ],
+      rules: [HABIT_RULE],
+    },
+    {
+      patterns: ["not <degree>? sure"],
+      rules: [markCautious("<break>|so|well _"), OTHERWISE_LITERAL],
+    },
+  ],
   prettySure: { patterns: ["pretty|fairly|almost|reasonably sure|certain|confident"] },
   dontKnow: {
     patterns: ["i really? do not really? know"],
@@ -222,7 +243,10 @@ export const ENGLISH_PHRASES = {
       HABIT_RULE,
       TOPIC_RULE,
       markLiteral("say|saying|admit|something|things|anything|people|someone|lot|much that|,? _"),
-      markCautious("_ <break>|if|whether|maybe|exactly|like|but|i|we|<number>|<digits>"),
+      markCautious(
+        "_ <break>|if|whether|maybe|exactly|like|but|i|we|<number>|<digits>",
+        "_ it <adverb>? <auxiliary>|<verb>",
+      ),
       OTHERWISE_LITERAL,
     ],
   },
@@ -256,7 +280,7 @@ export const ENGLISH_PHRASES = {
     rules: [markCautious("_ <break>|<question>|if|whether|exactly|for|but"), OTHERWISE_LITERAL],
   },
   itSeems: {
-    patterns: ["it seems|appears to me", "it seems|appears", "it would seem|appear"],
+    patterns: ["it seems|appears to me", "it seems like?", "it appears", "it would seem|appear"],
     rules: [
       markLiteral(
         "than|as|what|where|<subordinator> _",
@@ -308,7 +332,16 @@ export const ENGLISH_PHRASES = {
       OTHERWISE_LITERAL,
     ],
   },
-  aLittle: { patterns: ["a little"], rules: [...SOFTENED_ADJECTIVE_RULES, OTHERWISE_LITERAL] },
+  aLittle: {
+    patterns: ["a little"],
+    rules: [
+      ...SOFTENED_ADJECTIVE_RULES,
+      markCautious(
+        "i <auxiliary>? <linking> <adverb>? _ ^girl|boy|kid|child|over|under|more|bit|help|time",
+      ),
+      OTHERWISE_LITERAL,
+    ],
+  },
   somewhat: { patterns: ["somewhat"] },
   moreOrLess: {
     patterns: ["more or less"],

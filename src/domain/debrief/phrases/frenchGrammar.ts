@@ -46,11 +46,12 @@ export const FRENCH_GRAMMAR: Grammar = {
       seront serais serait soit semble semblait paraît reste restait devient devenu devenue sens
       sentais senti sentie trouve trouvais`,
     /** Frequent finite forms that `verbEnding` misses. */
-    verb: `suis es est sommes êtes sont ai as a avons avez ont vais vas va vont faut dois doit
-      doivent peux peut peuvent veux veut fais fait font sais sait aura aurai ira faudra pourra
+    verb: `suis es est sommes êtes sont ai as a avons avez ont vais vas va allons vont faut dois doit devons pouvons voulons
+      doivent peux peut peuvent veux veut veulent fais fait font sais sait aura aurai ira faudra pourra
       devra vaut reste manque semble existe agit`,
     verbEnding:
-      /^(?!(jamais|delais|frais|souhait|retrait|forfait|extrait|portrait|camera)$)[a-z]{2,}(ais|ait|aient|rions|iez|erons|eront|erai|ez)$|^[a-z]+era$/,
+      /^(?!(jamais|delais|francais|anglais|souhait|.*trait|.*fait)$)[a-z]{2,}(ais|ait|aient|rions|iez|erons|eront|erai|ez)$|^(?!camera|opera)[a-z]+era$/,
+    infinitive: /(er|ir|re)$/,
     adverb: `aussi encore déjà même toujours parfois souvent vraiment alors donc quand tout tous
       juste pas`,
     degree: "vraiment très trop totalement complètement absolument si bien tellement encore",
@@ -58,7 +59,7 @@ export const FRENCH_GRAMMAR: Grammar = {
     manner: `souvent beaucoup toujours aussi notamment surtout également encore parfois constamment
       régulièrement vraiment sincèrement profondément fermement énormément évidemment forcément déjà
       plutôt donc ici bien particulièrement sérieusement immédiatement tellement fort trop assez
-      seulement uniquement`,
+      seulement uniquement très plus moins jamais rarement principalement essentiellement`,
     /** Adjectives that a speaker softens. */
     gradable: `bon bonne bons bonnes bien content contente satisfait satisfaite fier fière confiant
       confiante efficace positif positive positifs réussi réussie doué douée organisé organisée
@@ -66,7 +67,7 @@ export const FRENCH_GRAMMAR: Grammar = {
       compliquée cher chère lent lente long longue stressé stressée nerveux nerveuse timide perdu
       perdue déçu déçue inquiet inquiète flou floue risqué risquée ambitieux ambitieuse optimiste
       intéressant intéressante encourageant encourageants convaincant correct corrects bizarre dur
-      dure fort forte`,
+      dure fort forte fou folle dommage tard tôt juste spécial particulier technique chaotique`,
     digits: /^\d/,
     number: `deux trois quatre cinq six sept huit neuf dix douze quinze vingt trente quarante
       cinquante soixante cent mille`,
@@ -83,8 +84,8 @@ export const FRENCH_GRAMMAR: Grammar = {
   segmentCutContexts: [
     "je|que|de|à|le|la|les|mon|ma|mes|et|mais|ou|si|quand|ne _",
     "<end>|<conjunction>|<subordinator> je pense|crois|trouve|imagine|espère _",
-    "je trouve _ que ^est|<subject>",
-    "je trouve _ que <subject>",
+    "je trouve|imagine|espère _ que <subject>|<determiner>",
+    "pense _ à mes|nos|vos|ses|ma|notre|votre|eux|lui|elle|ça",
     "un petit? peu _ de ^plus|toute|même|ailleurs|abord",
     "je ne? suis pas sur _ le|la|les|ce|cette|un|une * <break>",
   ],

@@ -6,6 +6,7 @@ const HABIT_RULE = markLiteral("^même <subordinator> _", "fois|dès|tant que _"
 /** In "je dis ce que je pense", the thought is the topic. */
 const TOPIC_RULE = markLiteral(
   "ce que _",
+  "à|en qui _",
   "comme|comment|dont|quoi|auquel|auxquels|auxquelles|laquelle|lequel|lesquels|lesquelles _",
   "ainsi|ça que _ <end>",
 );
@@ -16,8 +17,10 @@ const PENSER_RULES = [
   markCautious("_ à peu près", "_ à mon avis", "_ au contraire|fond|final que", "_ à ce stade que"),
   markLiteral(
     "_ <manner>? <manner>? à|au|aux",
+    // Any word that opens no clause is taken for an adverb: "je pense maintenant à la suite".
+    "_ ^<break>|que|<subject>|<conjunction>|<infinitive>|y|pas à|au|aux",
     "_ tout? de abord|suite à|au|aux",
-    "_ ,? par exemple ,? à|au|aux",
+    "_ ,? par|bien|entre exemple|sûr|autres ,? à|au|aux",
     "_ en particulier|priorité|permanence|premier à|au|aux",
     "_ avant tout à|au|aux",
     "_ sans cesse",
@@ -25,8 +28,11 @@ const PENSER_RULES = [
     "_ en termes|images|anglais|français|systèmes",
     "_ vite|différemment|autrement|stratégiquement|comme|collectif|client|produit|utilisateur",
     "_ long terme",
+    "_ <determiner> * comme",
+    "_ <manner>? du|de bien|mal",
     "_ par moi",
     "_ avant de",
+    "_ solution|solutions|résultat|résultats|global",
     "_ tout haut",
     "_ mieux quand|en|le|sous|<break>",
     "_ ,? donc je suis <break>",
@@ -44,8 +50,11 @@ const CROIRE_RULES = [
   ),
   markLiteral(
     "_ <manner>? <manner>? en|à|au|aux|dans",
+    "_ ^<break>|que|<subject>|<conjunction>|<infinitive>|y|pas|me en|à|au|aux",
+    "_ ce que",
     "_ dur comme fer",
-    "_ <determiner> * <end>",
+    "_ <determiner> * <end>|quand",
+    "_ *? *? sur parole",
   ),
 ];
 
@@ -79,7 +88,12 @@ export const FRENCH_PHRASES = {
     rules: [
       HABIT_RULE,
       TOPIC_RULE,
-      markCautious("_ <manner>? que", ", _ <break>", "<gradable> _ <break>"),
+      markCautious(
+        "_ <manner>? que",
+        ", _ <break>",
+        "<gradable> _ <break>",
+        "_ ça|cela <degree>|assez? <gradable>",
+      ),
       OTHERWISE_LITERAL,
     ],
   },
@@ -94,7 +108,7 @@ export const FRENCH_PHRASES = {
     patterns: ["à mon humble? avis"],
     rules: [
       markLiteral(
-        "rangé|rangée|rangés|rallié|ralliée|ralliés|fie|fient|fier|tient|tiennent|tenait pas? _",
+        "rangé|rangée|rangés|rallié|ralliée|ralliés|fie|fient|fier|tient|tiennent|tenait pas|<manner>? _",
         "intéresse|intéressent|intéressé|contrairement|contraire|opposé|grâce|quant|suite pas? _",
       ),
     ],
@@ -122,6 +136,7 @@ export const FRENCH_PHRASES = {
     ],
     rules: [
       HABIT_RULE,
+      markLiteral("_ des|du|de la? sujets|projets|dossiers|postes|missions|marchés|réseaux"),
       // Anything else follows the preposition: "je ne suis pas sur ce projet", "sur Paris".
       markCautious(
         "_ <break>|<conjunction>|de|du|des|que|si|à|pour|en|je|il|on|ça|là|moi|non|comment",
@@ -131,16 +146,24 @@ export const FRENCH_PHRASES = {
       OTHERWISE_LITERAL,
     ],
   },
-  jeNeSaisPas: {
-    patterns: ["je ne? sais pas trop|vraiment?"],
-    rules: [
-      HABIT_RULE,
-      TOPIC_RULE,
-      markLiteral("dire|dis|admettre|reconnaître|avouer que|,? _"),
-      markCautious("_ <break>|si|exactement|moi|mais|je|peut|<number>|<digits>", "_ se il|ils"),
-      OTHERWISE_LITERAL,
-    ],
-  },
+  jeNeSaisPas: [
+    { patterns: ["je ne? sais pas trop|vraiment"], rules: [HABIT_RULE] },
+    {
+      patterns: ["je ne? sais pas"],
+      rules: [
+        HABIT_RULE,
+        TOPIC_RULE,
+        markLiteral("dire|dis|admettre|reconnaître|avouer que|,? _"),
+        markCautious(
+          "_ <break>|si|exactement|moi|mais|je|peut|<number>|<digits>",
+          "_ se il|ils",
+          "_ ça me|dépend",
+          "_ ce est|était",
+        ),
+        OTHERWISE_LITERAL,
+      ],
+    },
+  ],
   jePeuxMeTromper: {
     patterns: [
       "je peux|pourrais me tromper",
@@ -188,10 +211,11 @@ export const FRENCH_PHRASES = {
       // Without its hyphen it is the verb, unless the clause has another verb or no subject.
       rules: [
         markLiteral("ne|qui|ça|cela _ ^<break>", "^- il|elle|on _"),
-        markLiteral("que <subject> *? <verb>|<verbEnding> _ ^<break>|pas|un|une|trop"),
+        markLiteral("ce|<determiner> *? que <subject> *? * _ ^<break>|pas"),
         markCautious(
           "<end> _",
           "<verb>|<verbEnding> <adverb>? _",
+          "je|tu|il|on|ils|ça|cela ne? me|te|se|le|la|les|en|y? ^<break>|aussi|seul|- _",
           "- <subject> _",
           "<end> <conjunction>|oui|non|bon|enfin ,? _",
           "_ <break>|pas|parce|je|on|il",
@@ -238,6 +262,7 @@ export const FRENCH_PHRASES = {
   unPeu: {
     patterns: ["un tout? petit? peu", "quelque peu"],
     rules: [
+      markCautious("manque|manquais|manquait|manquons _"),
       markLiteral(
         "_ de|partout|avant|après",
         "_ plus|moins|trop de",
