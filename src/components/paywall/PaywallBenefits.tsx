@@ -24,7 +24,12 @@ export const PaywallBenefits = ({ title, subtitle }: Props) => {
   return (
     <View style={styles.container}>
       {!isCompact && <Mascot pose="happy" size={92} />}
-      <AppText role="heading" variant={isCompact ? "title" : "largeTitle"} isCentered>
+      <AppText
+        role="heading"
+        variant={isCompact ? "title" : "largeTitle"}
+        isCentered
+        style={styles.title}
+      >
         {title}
       </AppText>
       {subtitle !== undefined && (
@@ -45,7 +50,14 @@ export const PaywallBenefits = ({ title, subtitle }: Props) => {
 };
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, alignItems: "center", gap: 4, paddingBottom: 4 },
+  container: {
+    flexGrow: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: 4,
+    paddingBottom: 4,
+  },
+  title: { maxWidth: 300 },
   benefits: { maxWidth: "100%", gap: 8, marginTop: 10 },
   benefit: { flexDirection: "row", alignItems: "center", gap: 10 },
   benefitText: { flexShrink: 1 },

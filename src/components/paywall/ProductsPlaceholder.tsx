@@ -4,7 +4,7 @@ import { LoadingState } from "@/src/components/ui/LoadingState";
 import { PRODUCT_KINDS } from "@/src/domain/entitlement";
 import { createThemedStyles, LAYOUT } from "@/src/theme/theme";
 
-/** Has the height of the products and their button, so that nothing moves when they load. */
+/** Reserves the space of the products and their button while they load. */
 export const ProductsPlaceholder = () => {
   const styles = useStyles();
   return (
@@ -18,7 +18,7 @@ export const ProductsPlaceholder = () => {
 };
 
 const useStyles = createThemedStyles((colors) => ({
-  placeholder: { minHeight: 352, gap: 10 },
+  placeholder: { gap: 10 },
   option: {
     height: 70,
     borderRadius: LAYOUT.radius,

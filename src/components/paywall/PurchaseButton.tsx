@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { AppText } from "@/src/components/ui/AppText";
 import { Button } from "@/src/components/ui/Button";
@@ -21,9 +22,13 @@ export const PurchaseButton = ({ product, isPurchasing, isDisabled, onPress }: P
         onPress={onPress}
         testID="paywall-continue"
       />
-      <AppText variant="footnote" color="secondaryText" isCentered>
+      <AppText variant="footnote" color="secondaryText" isCentered style={styles.renewal}>
         {renewal}
       </AppText>
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  renewal: { fontSize: 13 },
+});

@@ -8,7 +8,7 @@ import type { StoreOutcome } from "./storeOutcome";
 type Props = { outcome: StoreOutcome | null; onClose: () => void };
 
 export const StoreOutcomeSheet = ({ outcome, onClose }: Props) => {
-  const { t } = useTranslation(["paywall", "common"]);
+  const { t } = useTranslation("paywall");
   if (outcome === null) return null;
 
   const isSuccess = outcome === "restored";

@@ -37,7 +37,7 @@ export const paywall: Translation<typeof english> = {
       name: "À vie",
       detail: "Un seul paiement",
       price: "{{price}} en une fois",
-      renewal: "Un seul paiement. Rien à renouveler ni à résilier.",
+      renewal: "Un seul paiement, sans abonnement. Vous n’aurez rien à renouveler ni à résilier.",
     },
   },
   detailWithSavings: "{{detail}} · −{{percent}}\u00A0%",
