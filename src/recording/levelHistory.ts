@@ -16,6 +16,7 @@ export type Level = { endMs: number; peak: number; isHesitation: boolean };
 export const createLevelHistory = () => {
   let levels: readonly Level[] = [];
   let isHesitationOpen = false;
+  let hasHesitation = false;
   let hasSpeech = false;
   let quietMs = 0;
 
@@ -26,6 +27,7 @@ export const createLevelHistory = () => {
     /** Marks the levels from `offsetMs`, which is in the past, until `endHesitation`. */
     startHesitation: (offsetMs: number) => {
       isHesitationOpen = true;
+      hasHesitation = true;
       levels = levels.map((level) =>
         level.endMs > offsetMs ? { ...level, isHesitation: true } : level,
       );
@@ -34,9 +36,10 @@ export const createLevelHistory = () => {
       isHesitationOpen = false;
     },
     addPeak: (peak: number, endMs: number) => {
-      levels = [...levels, { endMs, peak, isHesitation: isHesitationOpen }].slice(-LEVEL_COUNT);
+      levels = [...levels, { endMs, peak, isHesitation: hasHesitation }].slice(-LEVEL_COUNT);
       quietMs = hasSpeech && peak >= MIN_AUDIBLE_PEAK ? 0 : quietMs + PEAK_INTERVAL_MS;
       hasSpeech = false;
+      hasHesitation = isHesitationOpen;
     },
     resetQuietTime: () => {
       quietMs = 0;

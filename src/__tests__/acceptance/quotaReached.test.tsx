@@ -22,7 +22,7 @@ describe("acceptance check 4: quota reached", () => {
 
     expect(preferences.getState().usageWeek.listenedMs).toBe(600_000);
     expect(services.microphone.isCapturing()).toBe(false);
-    expect(screen.getByText("That’s your free time for this week")).toBeOnTheScreen();
+    expect(screen.getByText("Your free minutes ran out")).toBeOnTheScreen();
   });
 
   it("saves the session", async () => {

@@ -5,8 +5,6 @@ import { Icon } from "@/src/components/ui/Icon";
 import { Touchable } from "@/src/components/ui/Touchable";
 import { LIVE_COLORS } from "@/src/theme/theme";
 
-export const CONTROL_WIDTH = 104;
-
 type Props = {
   icon: string;
   label: string;
@@ -51,7 +49,7 @@ export const ControlButton = ({
 );
 
 const styles = StyleSheet.create({
-  button: { flexBasis: CONTROL_WIDTH, flexShrink: 1, alignItems: "center", gap: 5 },
+  button: { flexBasis: 104, flexShrink: 1, alignItems: "center", gap: 5 },
   circle: { alignItems: "center", justifyContent: "center", borderRadius: 42 },
   primaryCircle: { width: 84, height: 84, backgroundColor: LIVE_COLORS.text },
   secondaryCircle: { width: 56, height: 56, backgroundColor: LIVE_COLORS.surface },

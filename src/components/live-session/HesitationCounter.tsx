@@ -21,7 +21,6 @@ const HesitationRate = () => {
   );
   return (
     <AppText
-      isCentered
       isTabular={rate !== null}
       maxFontSizeMultiplier={1.4}
       style={styles.rate}
@@ -32,48 +31,46 @@ const HesitationRate = () => {
   );
 };
 
-type Props = {
-  pose: MascotPose;
-  /** Puts a smaller mascot beside the count instead of above it. */
-  isCompact: boolean;
-};
+const MASCOT_SIZES = { large: 148, medium: 96, small: 56 };
 
-export const HesitationCounter = ({ pose, isCompact }: Props) => {
+export type CounterSize = keyof typeof MASCOT_SIZES;
+
+type Props = { pose: MascotPose; size: CounterSize };
+
+/** "large" stacks its parts, "medium" has the mascot beside the count, and "small" is one row. */
+export const HesitationCounter = ({ pose, size }: Props) => {
   const { t } = useTranslation("liveSession");
   const count = useRecorderState((state) => state.hesitationCount);
   return (
-    <View accessible style={styles.container}>
-      <View style={isCompact ? styles.row : styles.column}>
-        <Mascot pose={pose} size={isCompact ? 96 : 148} hesitationCount={count} />
+    <View accessible style={[styles.container, size === "small" ? styles.row : styles.column]}>
+      <View style={size === "large" ? styles.column : styles.row}>
+        <Mascot pose={pose} size={MASCOT_SIZES[size]} hesitationCount={count} />
         <AppText
-          variant="counter"
+          variant={size === "small" ? "figure" : "counter"}
           color="onSolid"
           isTabular
-          style={isCompact && styles.compactCount}
+          style={size === "medium" && styles.mediumCount}
           testID="live-count"
         >
           {count}
         </AppText>
       </View>
-      <AppText
-        weight="semibold"
-        color="onSolid"
-        isCentered
-        maxFontSizeMultiplier={1.4}
-        style={styles.unit}
-      >
-        {t("hesitationUnit", { count })}
-      </AppText>
-      <HesitationRate />
+      <View style={size === "small" ? styles.inlineLabels : styles.column}>
+        <AppText weight="semibold" color="onSolid" maxFontSizeMultiplier={1.2} style={styles.unit}>
+          {t("hesitationUnit", { count })}
+        </AppText>
+        <HesitationRate />
+      </View>
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, alignItems: "center", justifyContent: "center" },
+  container: { flexGrow: 1, justifyContent: "center" },
   column: { alignItems: "center" },
   row: { flexDirection: "row", alignItems: "center", gap: LAYOUT.gap },
-  compactCount: { fontSize: 96, lineHeight: 102 },
+  inlineLabels: { flexShrink: 1 },
+  mediumCount: { fontSize: 96, lineHeight: 102 },
   unit: { fontSize: 22, lineHeight: 28 },
   rate: { fontSize: 18, lineHeight: 26, color: LIVE_COLORS.secondaryText },
 });

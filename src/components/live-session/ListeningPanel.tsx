@@ -68,7 +68,7 @@ export const ListeningPanel = ({ isTest }: Props) => {
 };
 
 const styles = StyleSheet.create({
-  panel: { gap: 2, marginBottom: 10 },
+  panel: { gap: 2 },
   hint: {
     minHeight: 23,
     flexDirection: "row",

@@ -5,7 +5,7 @@ import { useDependencies } from "@/src/hooks/useDependencies";
 import { usePreference } from "@/src/hooks/usePreference";
 import type { RecorderPhase } from "@/src/recording/recorderState";
 
-import { CONTROL_WIDTH, ControlButton } from "./ControlButton";
+import { ControlButton } from "./ControlButton";
 
 const FeedbackToggle = () => {
   const { t } = useTranslation("liveSession");
@@ -24,7 +24,6 @@ const FeedbackToggle = () => {
 type Props = {
   status: RecorderPhase["status"];
   hasNotice: boolean;
-  /** Navigates away, which asks first while a session is open. */
   onLeave: () => void;
 };
 
@@ -41,10 +40,7 @@ export const LiveControls = ({ status, hasNotice, onLeave }: Props) => {
   }
   return (
     <View style={styles.row}>
-      {status === "paused" ? (
-        // Empty, so that a second tap on Pause triggers nothing.
-        <View style={styles.emptySlot} />
-      ) : (
+      {!hasNotice && (
         <ControlButton
           icon="pause"
           label={t("pause")}
@@ -61,21 +57,11 @@ export const LiveControls = ({ status, hasNotice, onLeave }: Props) => {
         onPress={status === "starting" ? onLeave : recorder.stop}
         testID="live-stop"
       />
-      {status === "paused" ? (
-        <ControlButton
-          icon="xmark"
-          label={t("leave.label")}
-          onPress={onLeave}
-          testID="live-leave"
-        />
-      ) : (
-        <FeedbackToggle />
-      )}
+      {!hasNotice && <FeedbackToggle />}
     </View>
   );
 };
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", justifyContent: "center" },
-  emptySlot: { flexBasis: CONTROL_WIDTH, flexShrink: 1 },
 });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/src/components/ui/AppText";
 import { Icon } from "@/src/components/ui/Icon";
+import { IconButton } from "@/src/components/ui/IconButton";
 import { LANGUAGE_NAMES, type Language } from "@/src/domain/language";
 import { TEST_DURATION_MS } from "@/src/domain/testScore";
 import { useFormatters } from "@/src/hooks/useFormatters";
@@ -22,10 +23,15 @@ const STATUS_APPEARANCES = {
   "save-failed": { labelKey: "status.stopped", icon: "stop" },
 } as const;
 
-type Props = { status: RecorderPhase["status"]; language: Language; isTest: boolean };
+type Props = {
+  status: RecorderPhase["status"];
+  language: Language;
+  isTest: boolean;
+  onLeave: () => void;
+};
 
 /** The status and the elapsed time; in a test, the remaining time and a bar that empties with it. */
-export const LiveHeader = ({ status, language, isTest }: Props) => {
+export const LiveHeader = ({ status, language, isTest, onLeave }: Props) => {
   const { t } = useTranslation("liveSession");
   const { formatDuration } = useFormatters();
   const elapsedMs = useRecorderState(selectWholeSecondsMs);
@@ -36,6 +42,16 @@ export const LiveHeader = ({ status, language, isTest }: Props) => {
   return (
     <View style={styles.header}>
       <View style={styles.row}>
+        {status === "paused" && (
+          <IconButton
+            icon="chevron-left"
+            label={t("leave.label")}
+            color="onSolid"
+            onPress={onLeave}
+            style={styles.leaveButton}
+            testID="live-leave"
+          />
+        )}
         <View style={styles.status} testID={`live-status-${status}`}>
           {icon ? <Icon name={icon} size={11} color="onSolid" /> : <View style={styles.dot} />}
           <AppText
@@ -54,6 +70,7 @@ export const LiveHeader = ({ status, language, isTest }: Props) => {
           color="onSolid"
           isTabular
           aria-label={t(isTest ? "timeRemaining" : "timeElapsed", { time })}
+          style={styles.time}
           testID="live-time"
         >
           {time}
@@ -73,7 +90,6 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: "row",
     alignItems: "center",
-    justifyContent: "space-between",
     gap: LAYOUT.gap,
   },
   status: {
@@ -86,6 +102,8 @@ const styles = StyleSheet.create({
     borderRadius: 22,
     backgroundColor: LIVE_COLORS.surface,
   },
+  leaveButton: { marginVertical: -5, marginHorizontal: -14 },
+  time: { marginLeft: "auto" },
   statusText: { flexShrink: 1 },
   dot: { width: 9, height: 9, borderRadius: 5, backgroundColor: LIVE_COLORS.marker },
   track: { height: 6, borderRadius: 3, backgroundColor: LIVE_COLORS.surface },

@@ -1,7 +1,7 @@
 import { usePreventRemove } from "@react-navigation/native";
 import { StatusBar } from "expo-status-bar";
 import { useCallback, useEffect, useState } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { LiveCoachCard } from "@/src/components/coaching/LiveCoachCard";
 import type { ScreenProps } from "@/src/components/navigation/routes";
@@ -19,19 +19,15 @@ import { LiveControls } from "./LiveControls";
 import { LiveHeader } from "./LiveHeader";
 import { getPhaseNotice, PhaseNotice } from "./PhaseNotice";
 import { TopicCard } from "./TopicCard";
+import { useCounterSize } from "./useCounterSize";
 import { useDefaultTitle } from "./useDefaultTitle";
 import { useRecorderLifecycle } from "./useRecorderLifecycle";
-
-/** Window height that fits the full-size mascot and count with one card, at the default text size. */
-const REGULAR_LAYOUT_HEIGHT = 780;
-const CARD_HEIGHT = 100;
 
 export const LiveSessionScreen = ({ navigation, route }: ScreenProps<"LiveSession">) => {
   const { isTest, topic } = route.params;
   const { recorder } = useDependencies();
   const [language] = usePreference("language");
   const [isLiveCoachEnabled] = usePreference("liveCoachEnabled");
-  const { height, fontScale } = useWindowDimensions();
   const title = useDefaultTitle(route.params);
   const { phase, retryStart } = useRecorderLifecycle({ title, isTest });
   const sessionId = useRecorderState((state) => state.sessionId);
@@ -40,8 +36,8 @@ export const LiveSessionScreen = ({ navigation, route }: ScreenProps<"LiveSessio
   const { status } = phase;
   const notice = getPhaseNotice(phase);
   const hasNotice = notice !== null;
-  const secondCardHeight = topic !== undefined && isLiveCoachEnabled ? CARD_HEIGHT : 0;
-  const isCompact = height / fontScale < REGULAR_LAYOUT_HEIGHT + secondCardHeight;
+  const hasExtraRow = notice ? notice.offersSettings : topic !== undefined && isLiveCoachEnabled;
+  const counterSize = useCounterSize({ hasNotice, hasExtraRow });
 
   const closeScreen = useCallback(() => navigation.popTo("Home"), [navigation]);
 
@@ -69,15 +65,16 @@ export const LiveSessionScreen = ({ navigation, route }: ScreenProps<"LiveSessio
       backgroundColor={LIVE_COLORS.background[language]}
       header={<LiveHeader status={status} language={language} isTest={isTest} />}
       footer={<LiveControls status={status} hasNotice={hasNotice} onLeave={closeScreen} />}
+      contentStyle={counterSize === "large" ? styles.spaciousContent : styles.compactContent}
       testID="live-session-screen"
     >
       <StatusBar style="light" />
       {status === "start-failed" ? (
         <View style={styles.mascot}>
-          <Mascot pose="paused" size={isCompact ? 96 : 180} />
+          <Mascot pose="paused" size={counterSize === "small" ? 80 : 180} />
         </View>
       ) : (
-        <HesitationCounter pose={hasNotice ? "paused" : "idle"} isCompact={isCompact} />
+        <HesitationCounter pose={hasNotice ? "paused" : "idle"} size={counterSize} />
       )}
       {notice ? (
         <PhaseNotice notice={notice} onRetryStart={retryStart} onShowResult={showResult} />
@@ -87,7 +84,9 @@ export const LiveSessionScreen = ({ navigation, route }: ScreenProps<"LiveSessio
       {/* Hidden, not unmounted: the coach keeps its state for the whole session. */}
       <View style={hasNotice ? styles.hidden : styles.cards}>
         {topic !== undefined && <TopicCard topic={topic} language={language} />}
-        {sessionId !== null && <LiveCoachCard sessionId={sessionId} language={language} />}
+        {sessionId !== null && (
+          <LiveCoachCard sessionId={sessionId} language={language} isHidden={hasNotice} />
+        )}
       </View>
       <LeaveSheet
         isVisible={isLeaveRequested && status === "paused"}
@@ -100,6 +99,8 @@ export const LiveSessionScreen = ({ navigation, route }: ScreenProps<"LiveSessio
 
 const styles = StyleSheet.create({
   mascot: { flexGrow: 1, alignItems: "center", justifyContent: "center" },
+  spaciousContent: { paddingBottom: LAYOUT.margin },
+  compactContent: { gap: 8, paddingBottom: 4 },
   cards: { gap: LAYOUT.gap },
   hidden: { display: "none" },
 });

@@ -13,7 +13,7 @@ export const liveSession = {
   rate: "{{rate}} per minute",
   ratePending: "Rate shows after 10\u00A0s",
   levelMeter: "Microphone level",
-  tooQuiet: "Too quiet. Speak up or come closer.",
+  tooQuiet: "Too quiet. Come a bit closer.",
   lowQuota: "{{time}} of free time left",
   topic: "Your topic",
   pause: "Pause",
@@ -31,7 +31,7 @@ export const liveSession = {
     openSettings: "Open Settings",
   },
   paused: {
-    user: { title: "Take a breath", message: "The microphone is off and the clock has stopped." },
+    user: { title: "Take a breath", message: "The microphone is off for now." },
     interruption: { title: "Listening was interrupted", message: "Everything you said is kept." },
     "microphone-denied": {
       title: "Microphone access is off",
@@ -63,12 +63,11 @@ export const liveSession = {
   },
   saveFailed: {
     title: "This take isn’t saved yet",
-    message:
-      "Its audio is safe. Free up some storage and save again, or Uhno will do it the next time it starts.",
+    message: "The audio is safe. Free up some storage, then save again or restart Uhno.",
   },
   ended: {
     quota: {
-      title: "That’s your free time for this week",
+      title: "Your free minutes ran out",
       message: "Your take is saved. Free minutes come back on Monday.",
     },
     "duration-limit": {
@@ -91,9 +90,9 @@ export const liveSession = {
   leave: {
     label: "Leave",
     title: "End this take?",
-    message: "Listening is paused. Save the take to see how it went.",
+    message: "Save it to see how it went.",
     testTitle: "End the test early?",
-    testMessage: "Listening is paused. A test needs the full 60 seconds to get a score.",
+    testMessage: "A test needs the full 60 seconds to get a score.",
     save: "Stop and save",
     resume: "Keep going",
     discard: "Discard this take",

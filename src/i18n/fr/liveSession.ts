@@ -16,7 +16,7 @@ export const liveSession: Translation<typeof english> = {
   rate: "{{rate}} par minute",
   ratePending: "Fréquence dès 10\u00A0s",
   levelMeter: "Niveau du micro",
-  tooQuiet: "Trop faible. Parlez plus fort ou plus près.",
+  tooQuiet: "Parlez plus fort ou plus près.",
   lowQuota: "Encore {{time}} d’écoute gratuite",
   topic: "Votre sujet",
   pause: "Pause",
@@ -70,8 +70,7 @@ export const liveSession: Translation<typeof english> = {
   },
   saveFailed: {
     title: "La sauvegarde n’a pas abouti",
-    message:
-      "L’audio est intact. Libérez de l’espace et réessayez, sinon Uhno le fera à son prochain lancement.",
+    message: "L’audio est intact. Libérez de l’espace, puis réessayez ou relancez Uhno.",
   },
   ended: {
     quota: {
@@ -98,10 +97,9 @@ export const liveSession: Translation<typeof english> = {
   leave: {
     label: "Quitter",
     title: "Terminer cette prise\u00A0?",
-    message: "L’écoute est en pause. Enregistrez la prise pour voir son bilan.",
+    message: "Enregistrez-la pour voir son bilan.",
     testTitle: "Arrêter le test\u00A0?",
-    testMessage:
-      "L’écoute est en pause. Il faut aller au bout des 60\u00A0secondes pour obtenir un score.",
+    testMessage: "Il faut aller au bout des 60\u00A0secondes pour obtenir un score.",
     save: "Terminer et enregistrer",
     resume: "Continuer",
     discard: "Supprimer cette prise",

@@ -30,13 +30,13 @@ describe("the level history", () => {
     expect(history.getLevels()).toHaveLength(46);
   });
 
-  it("marks a hesitation from its onset to its end", () => {
+  it("marks every level that a hesitation overlaps", () => {
     const history = createLevelHistory();
     addPeaks(history, { count: 2 });
 
     history.startHesitation(150);
-    history.addPeak(150, 300);
     history.endHesitation();
+    history.addPeak(150, 300);
     history.addPeak(150, 400);
 
     expect(history.getLevels().map((level) => level.isHesitation)).toEqual([
