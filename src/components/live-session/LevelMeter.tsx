@@ -19,8 +19,12 @@ import { BAR_PITCH, BAR_WIDTH, buildMeterPaths, METER_HEIGHT, METER_WIDTH } from
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 
-/** The scrolling level meter. It updates through shared values, so it never renders again. */
-export const LevelMeter = () => {
+const COMPACT_HEIGHT = 40;
+
+type Props = { isCompact: boolean };
+
+/** The scrolling level meter. It updates through shared values, so audio causes no render. */
+export const LevelMeter = ({ isCompact }: Props) => {
   const { t } = useTranslation("liveSession");
   const { store } = useDependencies().recorder;
   const paths = useSharedValue(buildMeterPaths(store.getState().levels));
@@ -53,7 +57,12 @@ export const LevelMeter = () => {
   return (
     <View accessible role="img" aria-label={t("levelMeter")} style={styles.viewport}>
       <Animated.View style={scrollStyle}>
-        <Svg width={METER_WIDTH} height={METER_HEIGHT}>
+        <Svg
+          width={METER_WIDTH}
+          height={isCompact ? COMPACT_HEIGHT : METER_HEIGHT}
+          viewBox={`0 0 ${METER_WIDTH} ${METER_HEIGHT}`}
+          preserveAspectRatio="none"
+        >
           <G fill="none" strokeWidth={BAR_WIDTH} strokeLinecap="round">
             <AnimatedPath animatedProps={speechProps} stroke={LIVE_COLORS.meter} />
             <AnimatedPath animatedProps={hesitationProps} stroke={LIVE_COLORS.marker} />

@@ -8,6 +8,7 @@ import { Icon } from "@/src/components/ui/Icon";
 import { useDependencies } from "@/src/hooks/useDependencies";
 import { useFormatters } from "@/src/hooks/useFormatters";
 import { useRecorderState } from "@/src/hooks/useRecorderState";
+import { TEXT_VARIANTS } from "@/src/theme/typography";
 
 import { LevelMeter } from "./LevelMeter";
 
@@ -22,9 +23,7 @@ const useLowQuotaMs = (): number | null => {
   });
 };
 
-type Props = { isTest: boolean };
-
-const useHint = ({ isTest }: Props) => {
+const useHint = (isTest: boolean) => {
   const { t } = useTranslation("liveSession");
   const { formatDuration } = useFormatters();
   const isTooQuiet = useRecorderState((state) => state.isTooQuiet);
@@ -38,11 +37,13 @@ const useHint = ({ isTest }: Props) => {
   return null;
 };
 
-/** Keeps its height while empty, so that a hint does not move the counter. */
-const HintLine = (props: Props) => {
-  const hint = useHint(props);
+type Props = { isTest: boolean; isCompact: boolean };
+
+/** Where there is room it keeps its height while empty, so that a hint does not move the counter. */
+const HintLine = ({ isTest, isCompact }: Props) => {
+  const hint = useHint(isTest);
   return (
-    <View style={styles.hint}>
+    <View style={[styles.hint, !isCompact && styles.reservedLine]}>
       {hint && (
         <>
           <Icon name={hint.icon} size={16} color="onSolid" />
@@ -56,13 +57,13 @@ const HintLine = (props: Props) => {
 };
 
 /** The level meter and its hint. The screen stays awake while they are shown. */
-export const ListeningPanel = ({ isTest }: Props) => {
+export const ListeningPanel = ({ isTest, isCompact }: Props) => {
   // Android rejects the deactivation when the activity is already gone.
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   return (
     <View style={styles.panel}>
-      <HintLine isTest={isTest} />
-      <LevelMeter />
+      <HintLine isTest={isTest} isCompact={isCompact} />
+      <LevelMeter isCompact={isCompact} />
     </View>
   );
 };
@@ -70,11 +71,11 @@ export const ListeningPanel = ({ isTest }: Props) => {
 const styles = StyleSheet.create({
   panel: { gap: 2 },
   hint: {
-    minHeight: 23,
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "center",
     gap: 8,
   },
+  reservedLine: { minHeight: TEXT_VARIANTS.body.lineHeight },
   hintText: { flexShrink: 1 },
 });

@@ -28,13 +28,18 @@ type Props = {
 };
 
 export const LiveControls = ({ status, hasNotice, onLeave }: Props) => {
-  const { t } = useTranslation("liveSession");
+  const { t } = useTranslation(["liveSession", "common"]);
   const { recorder } = useDependencies();
 
   if (hasNotice && status !== "paused") {
     return (
       <View style={styles.row}>
-        <ControlButton icon="xmark" label={t("close")} onPress={onLeave} testID="live-close" />
+        <ControlButton
+          icon="xmark"
+          label={t("common:close")}
+          onPress={onLeave}
+          testID="live-close"
+        />
       </View>
     );
   }

@@ -36,8 +36,10 @@ export const LiveSessionScreen = ({ navigation, route }: ScreenProps<"LiveSessio
   const { status } = phase;
   const notice = getPhaseNotice(phase);
   const hasNotice = notice !== null;
-  const hasExtraRow = notice ? notice.offersSettings : topic !== undefined && isLiveCoachEnabled;
-  const counterSize = useCounterSize({ hasNotice, hasExtraRow });
+  const buttonCount = notice?.offersSettings ? 2 : 1;
+  const cardCount = Number(topic !== undefined) + Number(isLiveCoachEnabled);
+  const counterSize = useCounterSize({ hasNotice, rowCount: hasNotice ? buttonCount : cardCount });
+  const isCompact = counterSize !== "large";
 
   const closeScreen = useCallback(() => navigation.popTo("Home"), [navigation]);
 
@@ -63,15 +65,17 @@ export const LiveSessionScreen = ({ navigation, route }: ScreenProps<"LiveSessio
   return (
     <Screen
       backgroundColor={LIVE_COLORS.background[language]}
-      header={<LiveHeader status={status} language={language} isTest={isTest} />}
+      header={
+        <LiveHeader status={status} language={language} isTest={isTest} onLeave={closeScreen} />
+      }
       footer={<LiveControls status={status} hasNotice={hasNotice} onLeave={closeScreen} />}
-      contentStyle={counterSize === "large" ? styles.spaciousContent : styles.compactContent}
+      contentStyle={isCompact ? styles.compactContent : styles.content}
       testID="live-session-screen"
     >
       <StatusBar style="light" />
       {status === "start-failed" ? (
         <View style={styles.mascot}>
-          <Mascot pose="paused" size={counterSize === "small" ? 80 : 180} />
+          <Mascot pose="paused" size={counterSize === "small" ? 80 : 148} />
         </View>
       ) : (
         <HesitationCounter pose={hasNotice ? "paused" : "idle"} size={counterSize} />
@@ -79,15 +83,12 @@ export const LiveSessionScreen = ({ navigation, route }: ScreenProps<"LiveSessio
       {notice ? (
         <PhaseNotice notice={notice} onRetryStart={retryStart} onShowResult={showResult} />
       ) : (
-        <ListeningPanel isTest={isTest} />
+        <ListeningPanel isTest={isTest} isCompact={isCompact} />
       )}
-      {/* Hidden, not unmounted: the coach keeps its state for the whole session. */}
-      <View style={hasNotice ? styles.hidden : styles.cards}>
-        {topic !== undefined && <TopicCard topic={topic} language={language} />}
-        {sessionId !== null && (
-          <LiveCoachCard sessionId={sessionId} language={language} isHidden={hasNotice} />
-        )}
-      </View>
+      {topic !== undefined && !hasNotice && <TopicCard topic={topic} language={language} />}
+      {sessionId !== null && (
+        <LiveCoachCard sessionId={sessionId} language={language} isHidden={hasNotice} />
+      )}
       <LeaveSheet
         isVisible={isLeaveRequested && status === "paused"}
         isTest={isTest}
@@ -99,8 +100,6 @@ export const LiveSessionScreen = ({ navigation, route }: ScreenProps<"LiveSessio
 
 const styles = StyleSheet.create({
   mascot: { flexGrow: 1, alignItems: "center", justifyContent: "center" },
-  spaciousContent: { paddingBottom: LAYOUT.margin },
+  content: { paddingBottom: LAYOUT.margin },
   compactContent: { gap: 8, paddingBottom: 4 },
-  cards: { gap: LAYOUT.gap },
-  hidden: { display: "none" },
 });

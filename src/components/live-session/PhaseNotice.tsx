@@ -43,7 +43,7 @@ type Notice = NonNullable<ReturnType<typeof getPhaseNotice>>;
 type Props = { notice: Notice; onRetryStart: () => void; onShowResult: () => void };
 
 export const PhaseNotice = ({ notice, onRetryStart, onShowResult }: Props) => {
-  const { t } = useTranslation("liveSession");
+  const { t } = useTranslation(["liveSession", "common"]);
   const { recorder, services } = useDependencies();
   const { textKey, action, offersSettings } = notice;
   const actionHandlers = {
@@ -64,7 +64,7 @@ export const PhaseNotice = ({ notice, onRetryStart, onShowResult }: Props) => {
         </AppText>
       </View>
       {offersSettings && (
-        <Button label={t("actions.openSettings")} onPress={() => services.system.openSettings()} />
+        <Button label={t("common:openSettings")} onPress={() => services.system.openSettings()} />
       )}
       <Button
         variant={offersSettings ? "neutral" : "primary"}

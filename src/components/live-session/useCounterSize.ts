@@ -2,24 +2,22 @@ import { useWindowDimensions } from "react-native";
 
 import type { CounterSize } from "./HesitationCounter";
 
-/** Window height that fits the large counter and one card, at the default text size. */
-const LARGE_COUNTER_MIN_HEIGHT = 800;
+// Window heights that fit each counter with the header and controls, at the default text size.
+const LARGE_COUNTER_MIN_HEIGHT = 735;
+const MEDIUM_COUNTER_MIN_HEIGHT = 540;
 
-/** Window height that fits the medium counter and a notice. */
-const MEDIUM_COUNTER_MIN_HEIGHT = 640;
-
-const EXTRA_ROW_HEIGHT = 100;
+const ROW_HEIGHT = 100;
 
 type Content = {
   hasNotice: boolean;
-  /** There is a second card, or a second button in the notice. */
-  hasExtraRow: boolean;
+  /** Number of cards below the level meter, or of buttons in the notice. */
+  rowCount: number;
 };
 
 /** Returns the largest counter that leaves room for the content below it. */
-export const useCounterSize = ({ hasNotice, hasExtraRow }: Content): CounterSize => {
+export const useCounterSize = ({ hasNotice, rowCount }: Content): CounterSize => {
   const { height, fontScale } = useWindowDimensions();
-  const availableHeight = height / fontScale - (hasExtraRow ? EXTRA_ROW_HEIGHT : 0);
+  const availableHeight = height / fontScale - rowCount * ROW_HEIGHT;
   if (availableHeight >= LARGE_COUNTER_MIN_HEIGHT) {
     return "large";
   }

@@ -18,7 +18,6 @@ export const liveSession = {
   topic: "Your topic",
   pause: "Pause",
   stop: "Stop",
-  close: "Close",
   feedback: {
     beep: { label: "Beep", hint: "Switches to a vibration" },
     vibrate: { label: "Vibrate", hint: "Switches to a beep" },
@@ -28,7 +27,6 @@ export const liveSession = {
     retryStart: "Try again",
     retrySave: "Save again",
     showResult: "See how it went",
-    openSettings: "Open Settings",
   },
   paused: {
     user: { title: "Take a breath", message: "The microphone is off for now." },

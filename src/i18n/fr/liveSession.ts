@@ -14,14 +14,13 @@ export const liveSession: Translation<typeof english> = {
   hesitationUnit_one: "hésitation",
   hesitationUnit_other: "hésitations",
   rate: "{{rate}} par minute",
-  ratePending: "Fréquence dès 10\u00A0s",
+  ratePending: "Taux affiché après 10\u00A0s",
   levelMeter: "Niveau du micro",
   tooQuiet: "Parlez plus fort ou plus près.",
   lowQuota: "Encore {{time}} d’écoute gratuite",
   topic: "Votre sujet",
   pause: "Pause",
   stop: "Terminer",
-  close: "Fermer",
   feedback: {
     beep: { label: "Bip", hint: "Passe à la vibration" },
     vibrate: { label: "Vibration", hint: "Passe au bip" },
@@ -31,7 +30,6 @@ export const liveSession: Translation<typeof english> = {
     retryStart: "Réessayer",
     retrySave: "Réessayer",
     showResult: "Voir le résultat",
-    openSettings: "Ouvrir les réglages",
   },
   paused: {
     user: { title: "Reprenez votre souffle", message: "Le micro est coupé et le chrono arrêté." },

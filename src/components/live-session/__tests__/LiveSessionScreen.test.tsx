@@ -203,6 +203,14 @@ describe("Android's back button", () => {
     expect(screen.getByText("Listening · English")).toBeOnTheScreen();
   });
 
+  it("asks again the next time", async () => {
+    await pressButton("Keep going");
+
+    await pressAndroidBackButton();
+
+    expect(screen.getByText("End this take?")).toBeOnTheScreen();
+  });
+
   it("can save the session", async () => {
     await pressButton("Stop and save");
 
@@ -215,6 +223,15 @@ describe("Android's back button", () => {
     expect(screen.getByTestId("home-screen")).toBeOnTheScreen();
     expect(await readSessionRows()).toEqual([]);
   });
+});
+
+it("asks the same question when a paused session is left from its header", async () => {
+  await renderLiveSession();
+  await pressButton("Pause");
+
+  await pressButton("Leave");
+
+  expect(screen.getByText("End this take?")).toBeOnTheScreen();
 });
 
 describe("the 60-second test", () => {
