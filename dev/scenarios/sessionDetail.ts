@@ -25,21 +25,22 @@ const createScenario = ({ overrides, afterInsert, act }: Options): Scenario => (
     return [{ name: "SessionDetail", params: { sessionId: session.id } }];
   },
   async act(context) {
-    await context.waitForElement("session-player");
+    const hasWords = overrides?.transcript !== null && overrides?.speechRange !== null;
+    await context.waitForElement(hasWords ? "transcript-paragraph" : "session-player");
     await act?.(context);
   },
 });
 
-/** Keeps the words of the first segment, and marks the other segments as failed. */
+/** Keeps the words of the first six segments, and marks the others as failed. */
 const createPartialTranscript = (): Partial<SessionDetail> => {
   const { language, words, segments, speechRange, peaks } = createSampleSession();
   return {
     language,
     speechRange,
     peaks,
-    words: words.filter(({ startMs }) => startMs < segments[0].endMs),
+    words: words.filter(({ startMs }) => startMs < segments[5].endMs),
     segments: segments.map((segment, index) =>
-      index === 0 ? segment : { ...segment, status: "failed" },
+      index <= 5 ? segment : { ...segment, status: "failed" },
     ),
   };
 };
@@ -114,7 +115,7 @@ export const sessionDetailScenarios: Scenarios = {
     async act(context) {
       context.services.transcriber.replies = ["hang"];
       await context.press("transcribe-now");
-      await showTranscript(context);
+      await context.scrollTo("transcript-pending");
     },
   }),
 };

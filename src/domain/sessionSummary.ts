@@ -20,18 +20,20 @@ type StoredFigures = Pick<
 
 /** Returns the debrief's main figures from stored counts, without the words. Null without speech. */
 export const summarizeSession = (session: StoredFigures): SessionSummary | null => {
-  const { speechRange, segments, wordsCount } = session;
+  const { speechRange, segments, wordsCount, pauseCount, cautiousPhraseCount } = session;
   if (speechRange === null) {
     return null;
   }
   const transcriptCoverage = computeTranscriptCoverage(segments, speechRange, wordsCount > 0);
   const isTranscriptUsable = wordsCount > 0 && transcriptCoverage.status !== "pending";
   const transcribedMs = sumOverlapMs(transcriptCoverage.ranges, speechRange);
+  const isPhraseCountKnown =
+    transcriptCoverage.status === "complete" || (isTranscriptUsable && cautiousPhraseCount > 0);
 
   return {
     transcriptCoverage,
     wordsPerMinute: isTranscriptUsable ? computeOverallPace(wordsCount, transcribedMs) : null,
-    pauseCount: session.pauseCount,
-    cautiousPhraseCount: isTranscriptUsable ? session.cautiousPhraseCount : null,
+    pauseCount,
+    cautiousPhraseCount: isPhraseCountKnown ? cautiousPhraseCount : null,
   };
 };

@@ -3,6 +3,7 @@ import { StyleSheet, View, type AccessibilityActionEvent } from "react-native";
 import { useStore } from "zustand";
 
 import { AppText } from "@/src/components/ui/AppText";
+import { HesitationHistogram } from "@/src/components/waveform/HesitationHistogram";
 import { Waveform } from "@/src/components/waveform/Waveform";
 import {
   getRangeFraction,
@@ -13,7 +14,6 @@ import {
 import { formatDuration } from "@/src/i18n/formatters";
 import type { SessionOverview } from "@/src/storage/sessionRepository";
 
-import { HesitationHistogram } from "./HesitationHistogram";
 import { SeekArea } from "./SeekArea";
 import type { SessionPlayer } from "./useSessionPlayer";
 

@@ -38,6 +38,7 @@ export const TranscriptHeader = ({
   const colors = useColors();
   const styles = useStyles();
   const isTranscribing = coverage?.status === "pending";
+  const isLoadingWords = wordsQuery.isPending && session.wordsCount > 0;
   // The first paragraph is directly below, so a link to it would go nowhere.
   const linkedTime = useStore(player.store, ({ positionMs }) =>
     findRangeIndex(paragraphs, positionMs) > 0 ? formatDuration(positionMs) : null,
@@ -49,7 +50,7 @@ export const TranscriptHeader = ({
         <AppText role="heading" variant="heading">
           {t("transcript.title")}
         </AppText>
-        {(isTranscribing || wordsQuery.isPending) && (
+        {(isTranscribing || isLoadingWords) && (
           <ActivityIndicator aria-label={t("common:loading")} color={colors.accent} />
         )}
         {linkedTime !== null && (
@@ -61,9 +62,14 @@ export const TranscriptHeader = ({
           />
         )}
       </View>
-      {(coverage === null || isTranscribing) && (
+      {coverage === null && (
         <AppText variant="callout" color="secondaryText">
-          {t(isTranscribing ? "transcript.pending" : "transcript.noSpeech")}
+          {t("transcript.noSpeech")}
+        </AppText>
+      )}
+      {isTranscribing && (
+        <AppText variant="callout" color="secondaryText" testID="transcript-pending">
+          {t("transcript.pending")}
         </AppText>
       )}
       {coverage && (
@@ -99,6 +105,7 @@ const useStyles = createThemedStyles((colors) => ({
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
+    alignContent: "center",
     justifyContent: "space-between",
     columnGap: LAYOUT.gap,
   },

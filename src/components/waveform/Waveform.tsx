@@ -11,6 +11,7 @@ import {
   getBarCount,
   joinBarPaths,
   layOutBars,
+  MARKED_BAR_WIDTH,
   MARKER_RADIUS,
 } from "./waveformGeometry";
 
@@ -62,7 +63,11 @@ export const Waveform = ({ peaks, durationMs, hesitations, height, range, positi
             d={joinBarPaths(plainShapes.filter(({ x }) => x >= playheadX))}
             stroke={colors.waveform}
           />
-          <Path d={joinBarPaths(markedShapes)} stroke={colors.danger} />
+          <Path
+            d={joinBarPaths(markedShapes)}
+            stroke={colors.danger}
+            strokeWidth={MARKED_BAR_WIDTH}
+          />
           {markedShapes.map(({ x }) => (
             <Circle key={x} cx={x} cy={MARKER_RADIUS + 1} r={MARKER_RADIUS} fill={colors.danger} />
           ))}

@@ -1,11 +1,12 @@
 import type { WaveformBar } from "@/src/domain/waveform";
 
 export const BAR_WIDTH = 2.6;
+export const MARKED_BAR_WIDTH = 3.8;
 export const MARKER_RADIUS = 3.5;
 
 const BAR_PITCH = 4.4;
 /** A hesitation is often quieter than the words around it, and its bar must still stand out. */
-const MIN_HESITATION_LEVEL = 0.8;
+const MIN_HESITATION_LEVEL = 0.9;
 
 export const getBarCount = (width: number): number => Math.floor(width / BAR_PITCH);
 

@@ -36,6 +36,10 @@ describe("summarizeSession", () => {
     });
   });
 
+  it("does not report zero cautious phrases from a partial transcript", () => {
+    expect(summarizeSegments(30, "done", "failed").cautiousPhraseCount).toBeNull();
+  });
+
   it("gives no pace while a segment is queued", () => {
     expect(summarizeSegments(30, "done", "queued").wordsPerMinute).toBeNull();
   });

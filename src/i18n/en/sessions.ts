@@ -1,7 +1,7 @@
 export const sessions = {
   title: "Sessions",
   empty: {
-    title: "No sessions yet – tap the red button.",
+    title: "No sessions yet –\ntap the red button.",
     message: "Every take is kept on this phone, so you can listen back and watch your progress.",
     action: "Start a take",
   },

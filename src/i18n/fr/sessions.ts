@@ -4,7 +4,7 @@ import type { Translation } from "@/src/i18n/translation";
 export const sessions: Translation<typeof english> = {
   title: "Séances",
   empty: {
-    title: "Pas encore de séance : touchez le bouton rouge.",
+    title: "Pas encore de séance :\ntouchez le bouton rouge.",
     message: "Chaque prise reste sur ce téléphone, pour vous réécouter et suivre vos progrès.",
     action: "Commencer une prise",
   },

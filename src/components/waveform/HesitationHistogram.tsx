@@ -11,9 +11,9 @@ const HEIGHT = LAYOUT.minTouchSize;
 const VERTICAL_INSET = 9;
 const FRAME_STROKE_WIDTH = 2;
 
-type Props = { hesitations: Hesitation[]; durationMs: number; visibleRange: TimeRange };
+type Props = { hesitations: Hesitation[]; durationMs: number; visibleRange?: TimeRange };
 
-/** Shows where a long session's hesitations cluster, and frames the part that the waveform draws. */
+/** Shows where a long session's hesitations cluster, and frames `visibleRange`. */
 export const HesitationHistogram = ({ hesitations, durationMs, visibleRange }: Props) => {
   const colors = useColors();
   const [width, setWidth] = useState(0);
@@ -47,17 +47,19 @@ export const HesitationHistogram = ({ hesitations, durationMs, visibleRange }: P
           strokeLinecap="round"
           strokeOpacity={0.7}
         />
-        <Rect
-          x={FRAME_STROKE_WIDTH / 2 + visibleRange.startMs * pointsPerMs}
-          y={FRAME_STROKE_WIDTH}
-          width={(visibleRange.endMs - visibleRange.startMs) * pointsPerMs}
-          height={HEIGHT - 2 * FRAME_STROKE_WIDTH}
-          rx={4}
-          fill={colors.accent}
-          fillOpacity={0.12}
-          stroke={colors.accent}
-          strokeWidth={FRAME_STROKE_WIDTH}
-        />
+        {visibleRange && (
+          <Rect
+            x={FRAME_STROKE_WIDTH / 2 + visibleRange.startMs * pointsPerMs}
+            y={FRAME_STROKE_WIDTH}
+            width={(visibleRange.endMs - visibleRange.startMs) * pointsPerMs}
+            height={HEIGHT - 2 * FRAME_STROKE_WIDTH}
+            rx={4}
+            fill={colors.accent}
+            fillOpacity={0.12}
+            stroke={colors.accent}
+            strokeWidth={FRAME_STROKE_WIDTH}
+          />
+        )}
       </Svg>
     </View>
   );
