@@ -9,6 +9,7 @@ import { Waveform } from "@/src/components/waveform/Waveform";
 import type { HesitationSummary } from "@/src/domain/debrief/hesitations";
 import { getHesitationRanges } from "@/src/domain/debrief/playbackRanges";
 import { getLengthMs } from "@/src/domain/debrief/timeRanges";
+import { getWaveformRange } from "@/src/domain/debrief/waveformRange";
 import type { SessionDetail } from "@/src/domain/session";
 import type { SessionPlayback } from "@/src/hooks/usePlayback";
 import { formatDuration } from "@/src/i18n/formatters";
@@ -28,6 +29,8 @@ const WaveformWithPlayhead = ({ session, playback }: Omit<Props, "summary">) => 
     state.isPlaying ? state.positionMs : undefined,
   );
   const duration = formatDuration(durationMs);
+  const range = getWaveformRange(session, positionMs);
+  const isDensestWindow = positionMs === undefined && getLengthMs(range) < durationMs;
   return (
     <View
       accessible
@@ -39,15 +42,21 @@ const WaveformWithPlayhead = ({ session, playback }: Omit<Props, "summary">) => 
         peaks={peaks}
         durationMs={durationMs}
         hesitations={hesitations}
+        range={range}
         positionMs={positionMs}
         height={72}
       />
       <View style={styles.axis}>
         <AppText variant="footnote" color="secondaryText">
-          {formatDuration(0)}
+          {formatDuration(range.startMs)}
         </AppText>
+        {isDensestWindow && (
+          <AppText variant="footnote" color="secondaryText" isCentered style={styles.axisNote}>
+            {t("hesitations.densestWindow")}
+          </AppText>
+        )}
         <AppText variant="footnote" color="secondaryText">
-          {duration}
+          {formatDuration(range.endMs)}
         </AppText>
       </View>
     </View>
@@ -105,5 +114,6 @@ export const HesitationsCard = ({ session, summary, playback }: Props) => {
 const styles = StyleSheet.create({
   chips: { flexDirection: "row", flexWrap: "wrap", gap: 8, maxWidth: "100%" },
   waveform: { paddingHorizontal: LAYOUT.cardPadding, paddingVertical: 12, gap: 6 },
-  axis: { flexDirection: "row", justifyContent: "space-between" },
+  axis: { flexDirection: "row", justifyContent: "space-between", gap: 8 },
+  axisNote: { flex: 1 },
 });

@@ -60,8 +60,8 @@ export const debrief = {
     worse: "Every take is practice",
   },
   comparison: {
-    short: "Talk for 10 seconds or more to get the full debrief",
-    first: "Your next take will be compared with this one",
+    short: "The full debrief starts at 10 seconds",
+    first: "The one to beat next time",
     fewer: "{{change}} fewer a minute than last time",
     more: "{{change}} more a minute than last time",
     same: "The same rate as last time",
@@ -142,6 +142,7 @@ export const debrief = {
     tokenCount: "{{token}} × {{count}}",
     waveform_one: "Waveform of {{duration}} with {{count}} hesitation marked",
     waveform_other: "Waveform of {{duration}} with {{count}} hesitations marked",
+    densestWindow: "where you had the most",
     listen_one: "Listen to it",
     listen_other: "Listen to each one",
     verdict: {

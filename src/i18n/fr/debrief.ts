@@ -149,6 +149,7 @@ export const debrief: Translation<typeof english> = {
     tokenCount: "{{token}} × {{count}}",
     waveform_one: "Forme d’onde de {{duration}} avec {{count}} hésitation marquée",
     waveform_other: "Forme d’onde de {{duration}} avec {{count}} hésitations marquées",
+    densestWindow: "le passage le plus hésitant",
     listen_one: "L’écouter",
     listen_other: "Les écouter une à une",
     verdict: {

@@ -6,10 +6,17 @@ const HABIT_RULE = markLiteral("<subordinator> _", "every|each|any time _", "the
 /** In "I say what I think", the thought is the topic. */
 const TOPIC_RULE = markLiteral("what|whatever|how|way|everything _");
 
+/** A word that is no sign of a clause. A cautious "I think" introduces a clause or ends one. */
+const NON_CLAUSE = "^<break>|<subject>|<auxiliary>|<verb>|<regularPast>|it|you|there";
+
 const THINK_RULES = [
   HABIT_RULE,
   TOPIC_RULE,
-  markLiteral("_ about <number>|<digits> things|questions|thing|problem"),
+  markLiteral(
+    "<break>|<question>|<conjunction> do _",
+    "why _ that|this|so <end>",
+    "_ about <number>|<digits> thing|things|questions|problem|different|main|key",
+  ),
   markCautious(
     "_ about a? <number>|<digits>",
     "_ about a|an <duration> ^from|ahead",
@@ -17,14 +24,19 @@ const THINK_RULES = [
     "_ back then|in",
     "_ ahead|beyond|outside of? <determiner> * ,? <subject>|<determiner>|it|there",
     "_ through <determiner> * ,? we",
-    "_ <manner> <subject>",
+    "_ <manner> <subject>|<regularPast>",
+    "_ like a <number>|lot|few|couple|<duration>",
     "_ in terms of * *? ,? <subject>|it",
   ),
   markLiteral(
     "_ about|of|through|back|ahead|twice|alike|beyond|outside|<manner>",
     "_ very|more|quite|pretty|so <manner>",
-    "_ more|less|most|first|also|only|much about",
-    "_ often|mostly|mainly|daily|sometimes about|of",
+    "_ more|less|most|first|also|much about",
+    "_ often|mostly|mainly|daily|sometimes|only about|of",
+    "_ nothing of <gerund>|it",
+    "_ the world of <object>|<possessive>",
+    "_ a? * step|steps|moves|years ahead",
+    `_ <preposition> ${NON_CLAUSE} ${NON_CLAUSE}? ${NON_CLAUSE}? ${NON_CLAUSE}? <end>|<subordinator>`,
     "<end>|<conjunction> _ and act|work|plan|speak|write|decide|learn|then",
     "_ a lot|bit|little about|before|<break>",
     "_ a great|good deal about|before|<break>",
@@ -55,7 +67,8 @@ const THINK_RULES = [
 
 const KIND_OF_RULES = [
   markLiteral(
-    "_ course",
+    "_ course|heart",
+    "_ all things",
     "_ you|him|her|them to|<break>",
     "very|how|too _",
     "it|that <be> so|really? _ the|your team|company|manager|client|jury to",
@@ -132,6 +145,7 @@ export const ENGLISH_PHRASES = {
         "_ you|her|it when",
         "_ <determiner> * <end>|when",
         "_ every word",
+        "_ what <subject>|you * <break>",
       ),
     ],
   },
@@ -328,7 +342,10 @@ export const ENGLISH_PHRASES = {
     patterns: ["a little|tiny? bit", "a tad"],
     rules: [
       ...SOFTENED_ADJECTIVE_RULES,
-      markCautious("<linking> <adverb>? _ ^of|<break>|about|later|earlier|more|over|under"),
+      markCautious(
+        "know|speak _ of",
+        "<linking> <adverb>? _ ^of|<break>|about|later|earlier|more|over|under",
+      ),
       OTHERWISE_LITERAL,
     ],
   },

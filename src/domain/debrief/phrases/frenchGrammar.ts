@@ -51,7 +51,10 @@ export const FRENCH_GRAMMAR: Grammar = {
       devra vaut reste manque semble existe agit`,
     verbEnding:
       /^(?!(jamais|delais|francais|anglais|souhait|.*trait|.*fait)$)[a-z]{2,}(ais|ait|aient|rions|iez|erons|eront|erai|ez)$|^(?!camera|opera)[a-z]+era$/,
-    infinitive: /(er|ir|re)$/,
+    pluralVerbEnding: /[^m]ent$/,
+    infinitive:
+      /^(?!(notre|votre|entre|encore|autre|contre|particulier|premier|dernier)$)[a-z]+(er|ir|re)$/,
+    clitic: "me te se nous vous le la les lui leur y en",
     adverb: `aussi encore déjà même toujours parfois souvent vraiment alors donc quand tout tous
       juste pas`,
     degree: "vraiment très trop totalement complètement absolument si bien tellement encore",
@@ -86,6 +89,8 @@ export const FRENCH_GRAMMAR: Grammar = {
     "<end>|<conjunction>|<subordinator> je pense|crois|trouve|imagine|espère _",
     "je trouve|imagine|espère _ que <subject>|<determiner>",
     "pense _ à mes|nos|vos|ses|ma|notre|votre|eux|lui|elle|ça",
+    "ça|cela|il|on|qui _ peut être ^-|que",
+    "<break>|<conjunction>|que <determiner> * _ peut être ^que",
     "un petit? peu _ de ^plus|toute|même|ailleurs|abord",
     "je ne? suis pas sur _ le|la|les|ce|cette|un|une * <break>",
   ],

@@ -11,60 +11,44 @@ const TOPIC_RULE = markLiteral(
   "ainsi|ça que _ <end>",
 );
 
-const PENSER_RULES = [
-  HABIT_RULE,
-  TOPIC_RULE,
-  markCautious("_ à peu près", "_ à mon avis", "_ au contraire|fond|final que", "_ à ce stade que"),
-  markLiteral(
-    "_ <manner>? <manner>? à|au|aux",
-    // Any word that opens no clause is taken for an adverb: "je pense maintenant à la suite".
-    "_ ^<break>|que|<subject>|<conjunction>|<infinitive>|y|pas à|au|aux",
-    "_ tout? de abord|suite à|au|aux",
-    "_ ,? par|bien|entre exemple|sûr|autres ,? à|au|aux",
-    "_ en particulier|priorité|permanence|premier à|au|aux",
-    "_ avant tout à|au|aux",
-    "_ sans cesse",
-    "_ tous|tout|chaque le|les? jours|jour|temps|matin à|au|aux",
-    "_ en termes|images|anglais|français|systèmes",
-    "_ vite|différemment|autrement|stratégiquement|comme|collectif|client|produit|utilisateur",
-    "_ long terme",
-    "_ <determiner> * comme",
-    "_ <manner>? du|de bien|mal",
-    "_ par moi",
-    "_ avant de",
-    "_ solution|solutions|résultat|résultats|global",
-    "_ tout haut",
-    "_ mieux quand|en|le|sous|<break>",
-    "_ ,? donc je suis <break>",
-  ),
-];
+/** A word that can stand between a verb and its clause: "je pense comme vous que". */
+const ADVERBIAL = "^<break>|<determiner>|à|au|aux";
 
-const CROIRE_RULES = [
+/** "Penser" and "croire" are cautious with a clause or an infinitive, and as an aside. */
+const OPINION_VERB_RULES = [
   HABIT_RULE,
   TOPIC_RULE,
   markCautious(
-    "_ en effet|fait|revanche|avoir|être|<digits>",
-    "_ en tout cas",
-    "_ au contraire|fond que",
-    "_ à peu près",
+    "_ à peu|mon|vrai près|avis|dire",
+    "_ au contraire|fond|final que",
+    "_ à|en ce stade|moment que",
   ),
   markLiteral(
-    "_ <manner>? <manner>? en|à|au|aux|dans",
-    "_ ^<break>|que|<subject>|<conjunction>|<infinitive>|y|pas|me en|à|au|aux",
+    "_ <manner>? <manner>? à|au|aux",
+    "_ , par|bien|entre exemple|sûr|autres , à|au|aux",
     "_ ce que",
-    "_ dur comme fer",
-    "_ <determiner> * <end>|quand",
-    "_ *? *? sur parole",
+    "_ <manner>? en le|la|les",
+    "_ plus|moins|aussi vite|souvent|loin que",
+    "_ ,? donc je suis <break>",
+    "<end> _ et",
   ),
+  markCautious(
+    "_ <break>|<subject>|<conjunction>|<number>|<digits>|oui|non|environ",
+    "_ bien|aussi <break>",
+    `_ ${ADVERBIAL}? ${ADVERBIAL}? ${ADVERBIAL}? que`,
+    "_ peut - être",
+    "_ <manner>|vite? ne? pas? <clitic>? <clitic>? <infinitive>",
+    "<verb>|<verbEnding> _",
+  ),
+  OTHERWISE_LITERAL,
 ];
 
-/** Ids are unique across languages, because they are the translation keys of the advice. */
 export const FRENCH_PHRASES = {
   // Opinions
-  jePense: { patterns: ["je pense", "je ai|aurais tendance à penser"], rules: PENSER_RULES },
-  jeNePensePas: { patterns: ["je ne? pense pas"], rules: PENSER_RULES },
-  jeCrois: { patterns: ["je crois"], rules: CROIRE_RULES },
-  jeNeCroisPas: { patterns: ["je ne? crois pas"], rules: CROIRE_RULES },
+  jePense: { patterns: ["je pense", "je ai|aurais tendance à penser"], rules: OPINION_VERB_RULES },
+  jeNePensePas: { patterns: ["je ne? pense pas"], rules: OPINION_VERB_RULES },
+  jeCrois: { patterns: ["je crois"], rules: OPINION_VERB_RULES },
+  jeNeCroisPas: { patterns: ["je ne? crois pas"], rules: OPINION_VERB_RULES },
   jImagine: {
     patterns: ["je imagine"],
     rules: [
@@ -128,24 +112,33 @@ export const FRENCH_PHRASES = {
     patterns: ["il semblerait|semble|paraît", "semble|paraît t? il"],
     rules: [markCautious("_ bien|donc? que", "_ <break>"), OTHERWISE_LITERAL],
   },
-  pasSur: {
-    patterns: [
-      "je ne? en? suis vraiment|même? pas <degree>? sûr|sûre|certain|certaine",
-      "je ne? en? suis pas tout à fait sûr|sûre|certain|certaine",
-      "je ne? en? suis pas du tout sûr|sûre|certain|certaine",
-    ],
-    rules: [
-      HABIT_RULE,
-      markLiteral("_ des|du|de la? sujets|projets|dossiers|postes|missions|marchés|réseaux"),
-      // Anything else follows the preposition: "je ne suis pas sur ce projet", "sur Paris".
-      markCautious(
-        "_ <break>|<conjunction>|de|du|des|que|si|à|pour|en|je|il|on|ça|là|moi|non|comment",
-        "_ ce est|était",
-        "_ peut -? être",
-      ),
-      OTHERWISE_LITERAL,
-    ],
-  },
+  pasSur: [
+    {
+      patterns: [
+        "je ne? en? suis vraiment|même? pas <degree>? sûr|sûre|certain|certaine",
+        "je ne? en? suis pas tout à fait sûr|sûre|certain|certaine",
+        "je ne? en? suis pas du tout sûr|sûre|certain|certaine",
+      ],
+      rules: [
+        HABIT_RULE,
+        markLiteral(
+          "_ des|du|de la|gros|grands? sujets|comptes|projets|dossiers|postes|missions|marchés|réseaux",
+        ),
+        // Anything else follows the preposition: "je ne suis pas sur ce projet", "sur Paris".
+        markCautious(
+          "_ <break>|<conjunction>|de|du|des|que|si|à|pour|en|je|il|on|ça|moi|non|comment",
+          "_ ce est|était",
+          "_ là <break>",
+          "_ peut -? être",
+        ),
+        OTHERWISE_LITERAL,
+      ],
+    },
+    {
+      patterns: ["pas sûr|sûre|certain|certaine"],
+      rules: [markCautious("<break>|mais _ que"), OTHERWISE_LITERAL],
+    },
+  ],
   jeNeSaisPas: [
     { patterns: ["je ne? sais pas trop|vraiment"], rules: [HABIT_RULE] },
     {
@@ -215,7 +208,9 @@ export const FRENCH_PHRASES = {
         markCautious(
           "<end> _",
           "<verb>|<verbEnding> <adverb>? _",
-          "je|tu|il|on|ils|ça|cela ne? me|te|se|le|la|les|en|y? ^<break>|aussi|seul|- _",
+          "je|tu|il|on|ils ne? <clitic>? * _",
+          "<break>|<conjunction>|que ça|cela ne? <clitic>? ^<break>|aussi|seul _",
+          "les|des|ces|mes|nos|vos * <pluralVerbEnding> _",
           "- <subject> _",
           "<end> <conjunction>|oui|non|bon|enfin ,? _",
           "_ <break>|pas|parce|je|on|il",

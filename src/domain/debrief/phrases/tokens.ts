@@ -47,26 +47,26 @@ const normalizePunctuation = (mark: string): string => {
   return mark === "." ? FULL_STOP : COMMA;
 };
 
-const splitWord = (
-  word: Word,
-  wordIndex: number,
+const splitWords = (
+  words: readonly Word[],
   contractions: ReadonlyMap<string, string[]>,
-): Token[] =>
-  [...word.text.matchAll(LEXEME)].flatMap((match) => {
-    const [, letters, hyphen, mark] = match;
-    const createToken = (text: string): Token => ({
-      text,
-      wordIndex,
-      startCharIndex: match.index,
-      endCharIndex: match.index + (letters ?? mark).length,
-    });
-    if (mark) {
-      return [createToken(normalizePunctuation(mark))];
+): Token[] => {
+  const tokens: Token[] = [];
+  words.forEach((word, wordIndex) => {
+    // `matchAll` would copy the expression for every word.
+    for (let match = LEXEME.exec(word.text); match; match = LEXEME.exec(word.text)) {
+      const [, letters, hyphen, mark] = match;
+      const startCharIndex = match.index;
+      const endCharIndex = startCharIndex + (letters ?? mark).length;
+      const normalizedText = mark ? normalizePunctuation(mark) : normalizeText(letters);
+      const texts = contractions.get(normalizedText) ?? [normalizedText];
+      for (const text of hyphen ? [...texts, HYPHEN] : texts) {
+        tokens.push({ text, wordIndex, startCharIndex, endCharIndex });
+      }
     }
-    const text = normalizeText(letters);
-    const texts = contractions.get(text) ?? [text];
-    return (hyphen ? [...texts, HYPHEN] : texts).map(createToken);
   });
+  return tokens;
+};
 
 /** Removes fillers with the commas around them, and merges consecutive punctuation marks. */
 const removeFillers = (tokens: Token[], language: Language): Token[] => {
@@ -98,8 +98,4 @@ export const tokenizeWords = (
   words: readonly Word[],
   language: Language,
   contractions: ReadonlyMap<string, string[]>,
-): Token[] =>
-  removeFillers(
-    words.flatMap((word, wordIndex) => splitWord(word, wordIndex, contractions)),
-    language,
-  );
+): Token[] => removeFillers(splitWords(words, contractions), language);
