@@ -11,7 +11,6 @@ import {
   type ActiveSessionDependencies,
 } from "./activeSession";
 import { logFailure } from "./logFailure";
-import { obtainMicrophonePermission } from "./microphonePermission";
 import { startMonitoredCapture } from "./monitoredCapture";
 import {
   IDLE_RECORDER_STATE,
@@ -172,8 +171,8 @@ export const createRecorder = (dependencies: Dependencies) => {
 
   const openSession = async (options: SessionOptions): Promise<StartFailure | null> => {
     const { language, sensitivity } = preferences.getState();
-    const isPermitted = await obtainMicrophonePermission(microphone).catch(logFailure);
-    if (!isPermitted) {
+    const permission = await microphone.requestPermission().catch(logFailure);
+    if (permission !== "granted") {
       return "microphone-denied";
     }
     model = await hesitationModel.load(language).catch(logFailure);

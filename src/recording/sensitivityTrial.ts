@@ -9,7 +9,6 @@ import type { Services } from "@/src/services/services";
 import type { PreferenceStore } from "@/src/storage/preferences";
 
 import { logFailure } from "./logFailure";
-import { obtainMicrophonePermission } from "./microphonePermission";
 import { startMonitoredCapture } from "./monitoredCapture";
 
 export const TRIAL_DURATION_MS = 15_000;
@@ -85,7 +84,7 @@ export const createSensitivityTrial = ({ services, preferences }: Dependencies) 
 
   const startListening = async () => {
     const { language, sensitivity } = preferences.getState();
-    await obtainMicrophonePermission(microphone);
+    await microphone.requestPermission();
     await feedback.prepare();
     model = await hesitationModel.load(language);
     analyzer = createAudioAnalyzer({
