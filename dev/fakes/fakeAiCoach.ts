@@ -37,21 +37,29 @@ const SAMPLE_TIPS: Record<Language, string[]> = {
   ],
 };
 
-const HEDGE_PATTERNS: Record<Language, RegExp> = {
-  en: /\b(?:I think(?: that)?|I guess|kind of|sort of|maybe|probably|basically|just|um|uh),? /gi,
-  fr: /\b(?:je (?:pense|crois) que|peut-être|un peu|en fait|en quelque sorte|euh),? /gi,
+const SAMPLE_REWRITES: Record<Language, [pattern: RegExp, replacement: string][]> = {
+  en: [
+    [/\b(?:I think|I guess|kind of|sort of|maybe|probably|basically|just|um|uh),? /gi, ""],
+    [/was the right person to take it on/, "took the lead"],
+  ],
+  fr: [
+    [/\b(?:je (?:pense|crois) que|peut-être|plus ou moins|en fait|en quelque sorte|euh),? /gi, ""],
+    [/j’étais la bonne personne/, "j’ai pris la tête du projet"],
+  ],
 };
+
+const rewriteSentence = (sentence: string, language: Language) =>
+  SAMPLE_REWRITES[language]
+    .reduce((text, [pattern, replacement]) => text.replace(pattern, replacement), sentence)
+    .replace(/^./, (letter) => letter.toUpperCase());
 
 /** Rewrites the transcript's own sentences, since the app drops a pair that it cannot find there. */
 const createSamplePairs = ({ transcript, language }: AiRequest): SentencePair[] =>
   (transcript.match(/[^.!?]+[.!?]?/g) ?? [])
     .map((sentence) => sentence.trim())
-    .filter((sentence) => sentence.search(HEDGE_PATTERNS[language]) >= 0)
-    .slice(0, 3)
-    .map((original) => {
-      const improved = original.replace(HEDGE_PATTERNS[language], "");
-      return { original, improved: improved.charAt(0).toUpperCase() + improved.slice(1) };
-    });
+    .map((original) => ({ original, improved: rewriteSentence(original, language) }))
+    .filter(({ original, improved }) => original !== improved)
+    .slice(0, 3);
 
 /** It ignores `signal`, like the slowest possible adapter: the app must not wait for it. */
 export const createFakeAiCoach = (): FakeAiCoach => {

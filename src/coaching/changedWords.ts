@@ -23,10 +23,12 @@ export const findChangedWords = ({
 }: SentencePair): Record<keyof SentencePair, TextSpan[]> => {
   const originalWords = original.split(" ");
   const improvedWords = improved.split(" ");
+  // Compared from the end, because a hedge precedes its statement: in "I think I led", the removed
+  // words are then "I think" and not "think I".
   const changes = diffArrays(
-    originalWords.map(normalizeSentence),
-    improvedWords.map(normalizeSentence),
-  );
+    originalWords.map(normalizeSentence).reverse(),
+    improvedWords.map(normalizeSentence).reverse(),
+  ).reverse();
 
   return {
     original: createSpans(

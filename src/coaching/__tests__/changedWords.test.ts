@@ -18,6 +18,12 @@ describe("findChangedWords", () => {
     expect(changedSpans).toEqual([{ text: "by half.", isChanged: true }]);
   });
 
+  it("marks a leading hedge that repeats the next word", () => {
+    const { original } = findChangedWords({ original: "I think I led.", improved: "I led." });
+
+    expect(original[0]).toEqual({ text: "I think", isChanged: true });
+  });
+
   it("keeps the spelling of each sentence", () => {
     const texts = findChangedWords(pair).improved.map(({ text }) => text);
 

@@ -8,6 +8,7 @@ import { Notice } from "@/src/components/ui/Notice";
 import type { AiFailureReason } from "@/src/domain/aiAnalysis";
 import type { SessionDetail } from "@/src/domain/session";
 import { useDependencies } from "@/src/hooks/useDependencies";
+import { useIsOnline } from "@/src/hooks/useIsOnline";
 import { usePreference } from "@/src/hooks/usePreference";
 import { useTimeDependentValue } from "@/src/hooks/useTimeDependentValue";
 
@@ -27,6 +28,7 @@ export const AnalysisRequest = ({ session, failureReason }: Props) => {
   const navigation = useNavigation();
   const { aiCoach } = useDependencies().services;
   const [isAiCoachEnabled] = usePreference("aiCoachEnabled");
+  const isOnline = useIsOnline();
   const remainingCount = useTimeDependentValue(countRemainingAnalyses);
   const { id: sessionId, language, transcript, segments } = session;
 
@@ -54,12 +56,16 @@ export const AnalysisRequest = ({ session, failureReason }: Props) => {
   const appendOnFreeTier = (text: string, suffix: string) =>
     remainingCount === Infinity ? text : `${text} ${suffix}`;
 
+  const getOfferText = () => {
+    if (!isOnline) return t("offline");
+    if (remainingCount === 0) return t("limitReached");
+    return appendOnFreeTier(t("privacy"), t("remaining", { count: remainingCount }));
+  };
+
   return (
     <>
       {failureReason === undefined ? (
-        <Explanation
-          text={appendOnFreeTier(t("privacy"), t("remaining", { count: remainingCount }))}
-        />
+        <Explanation text={getOfferText()} />
       ) : (
         <Notice
           icon="triangle-exclamation"
@@ -70,6 +76,7 @@ export const AnalysisRequest = ({ session, failureReason }: Props) => {
       )}
       <AnalyzeButton
         input={{ sessionId, transcript, language }}
+        isOnline={isOnline}
         isRetry={failureReason !== undefined}
       />
     </>

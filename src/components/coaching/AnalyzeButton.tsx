@@ -7,17 +7,15 @@ import type { AnalysisBlocker, AnalysisInput } from "@/src/coaching/analysisRunn
 import { Button } from "@/src/components/ui/Button";
 import { Notice } from "@/src/components/ui/Notice";
 import { useRunAnalysis } from "@/src/hooks/analysisQueries";
-import { useIsOnline } from "@/src/hooks/useIsOnline";
 
 import { ConsentSheet } from "./ConsentSheet";
 
-type Props = { input: AnalysisInput; isRetry: boolean };
+type Props = { input: AnalysisInput; isOnline: boolean; isRetry: boolean };
 
 /** Starts an analysis, by way of the consent sheet or the Paywall when one of them is due. */
-export const AnalyzeButton = ({ input, isRetry }: Props) => {
+export const AnalyzeButton = ({ input, isOnline, isRetry }: Props) => {
   const { t } = useTranslation(["coaching", "common"]);
   const navigation = useNavigation();
-  const isOnline = useIsOnline();
   const { mutate: runAnalysis, isError } = useRunAnalysis();
   const [isConsentVisible, setIsConsentVisible] = useState(false);
 
@@ -38,7 +36,7 @@ export const AnalyzeButton = ({ input, isRetry }: Props) => {
       {isError && <Notice icon="triangle-exclamation" message={t("analysis.saveFailed")} />}
       <Button
         {...getAppearance()}
-        variant="accent"
+        variant={isOnline ? "accent" : "neutral"}
         isDisabled={!isOnline}
         onPress={startAnalysis}
         style={styles.button}

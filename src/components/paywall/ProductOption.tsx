@@ -43,13 +43,13 @@ export const ProductOption = ({
         {isSelected && <Icon name="check" size={11} color="card" />}
       </View>
       <View style={styles.content}>
-        <View style={styles.text}>
+        <View style={styles.titleRow}>
           <AppText variant="heading">{name}</AppText>
-          <AppText variant="footnote" color="secondaryText">
-            {description}
-          </AppText>
+          <AppText variant="heading">{price}</AppText>
         </View>
-        <AppText variant="heading">{price}</AppText>
+        <AppText variant="footnote" color="secondaryText">
+          {description}
+        </AppText>
       </View>
     </Touchable>
   );
@@ -78,7 +78,12 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.secondaryText,
   },
   selectedRadio: { borderColor: colors.accent, backgroundColor: colors.accent },
+  content: { flex: 1 },
   // A large or long price wraps below the name.
-  content: { flex: 1, flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: 8 },
-  text: { flexGrow: 1, flexBasis: "58%" },
+  titleRow: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "space-between",
+    columnGap: 8,
+  },
 }));

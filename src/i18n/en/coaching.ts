@@ -2,7 +2,8 @@ export const coaching = {
   analysis: {
     title: "Your sentences, improved",
     privacy: "Sends the transcript, never the audio.",
-    remaining_zero: "You’ve used your free analyses. Uhno Pro has no limit.",
+    offline: "You’re offline. This take is saved, so you can analyze it later.",
+    limitReached: "You’ve used your free analyses. Uhno Pro has no limit.",
     remaining_one: "{{count}} free analysis left.",
     remaining_other: "{{count}} free analyses left.",
     analyze: "Analyze with AI",
@@ -13,7 +14,8 @@ export const coaching = {
     unavailable: "AI analysis isn’t available in this version of Uhno.",
     turnedOff: "The AI coach is turned off, so nothing is sent.",
     turnOn: "Turn it on in Settings",
-    noTranscript: "The AI works from the transcript. Transcribe this take first.",
+    noTranscript:
+      "The AI works from the transcript. This take doesn’t have one yet: see the note at the top.",
     noWords: "No words were heard in this take, so there is nothing to rewrite.",
     original: "You said",
     improved: "Try",

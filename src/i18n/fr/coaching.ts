@@ -5,7 +5,8 @@ export const coaching: Translation<typeof english> = {
   analysis: {
     title: "Vos phrases, en mieux",
     privacy: "Envoie la transcription, jamais l’audio.",
-    remaining_zero: "Vos analyses gratuites sont épuisées. Uhno Pro est sans limite.",
+    offline: "Vous êtes hors ligne. La prise est enregistrée, vous pourrez l’analyser plus tard.",
+    limitReached: "Vos analyses gratuites sont épuisées. Uhno Pro est sans limite.",
     remaining_one: "Encore {{count}}\u00A0analyse gratuite.",
     remaining_other: "Encore {{count}}\u00A0analyses gratuites.",
     analyze: "Analyser avec l’IA",
@@ -16,7 +17,8 @@ export const coaching: Translation<typeof english> = {
     unavailable: "L’analyse IA n’est pas disponible dans cette version d’Uhno.",
     turnedOff: "Le coach IA est désactivé\u00A0: rien n’est envoyé.",
     turnOn: "L’activer dans les réglages",
-    noTranscript: "L’IA travaille à partir de la transcription. Transcrivez d’abord cette prise.",
+    noTranscript:
+      "L’IA travaille à partir de la transcription. Cette prise n’en a pas encore\u00A0: voyez la note en haut de l’écran.",
     noWords: "Aucun mot n’a été entendu dans cette prise\u00A0: il n’y a rien à réécrire.",
     original: "Vous avez dit",
     improved: "Essayez",
@@ -52,9 +54,9 @@ export const coaching: Translation<typeof english> = {
       "Un service d’IA tiers réécrit vos phrases et rédige les conseils du coach en direct.",
     text: {
       title: "Seul le texte est envoyé",
-      description: "Au plus {{maxLength}}\u00A0caractères de la transcription.",
+      description: "{{maxLength}} caractères au plus.",
     },
-    audio: { title: "Votre audio reste sur ce téléphone", description: "Il n’est jamais envoyé." },
+    audio: { title: "L’audio reste sur l’appareil", description: "Il n’est jamais envoyé." },
     revocation: {
       title: "Vous pouvez changer d’avis",
       description: "Retirez votre accord à tout moment dans les réglages.",

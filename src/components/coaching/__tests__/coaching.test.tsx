@@ -108,7 +108,7 @@ describe("AI analysis", () => {
   it("says that a session without a transcript needs one", async () => {
     await openDebrief({ transcript: null });
 
-    expect(await screen.findByText(/Transcribe this take first/)).toBeOnTheScreen();
+    expect(await screen.findByText(/The AI works from the transcript/)).toBeOnTheScreen();
   });
 
   it("is unavailable in a build without an AI URL", async () => {
