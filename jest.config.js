@@ -3,7 +3,12 @@ const expoPreset = require("jest-expo/jest-preset");
 const sharedConfig = {
   roots: ["src", "dev", "scripts"],
   testEnvironment: "<rootDir>/dev/testing/environment.js",
-  moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
+  moduleNameMapper: {
+    "^@/(.*)$": "<rootDir>/$1",
+    // Metro resolves the source. In the compiled file, Babel recognizes only some of the worklets.
+    "^react-native-gesture-handler/(ReanimatedSwipeable)$":
+      "react-native-gesture-handler/src/components/$1",
+  },
   transform: {
     ...expoPreset.transform,
     "\\.onnx$": "jest-expo/src/preset/assetFileTransformer.js",

@@ -97,7 +97,8 @@ const captureScreenshots = async () => {
                 requestAnimationFrame(() => requestIdleCallback(resolve, { timeout: 500 })),
               ),
           );
-          await page.screenshot({ path: imagePath });
+          // A scripted click leaves a keyboard focus ring, which a tap does not.
+          await page.screenshot({ path: imagePath, style: ":focus-visible { outline: none }" });
           imagePaths.push(imagePath);
         }
       }

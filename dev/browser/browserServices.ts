@@ -4,13 +4,13 @@ import { createHostedFakes } from "@/dev/controls/hostedFakes";
 import { createScriptedTranscriber } from "@/dev/fakes/scriptedTranscriber";
 import { systemClock } from "@/src/services/clock/clock";
 import { createSqliteDatabase } from "@/src/services/database/sqliteDatabase";
-import { createNativeFeedback } from "@/src/services/feedback/nativeFeedback";
 import { createNativeNetworkMonitor } from "@/src/services/network-monitor/nativeNetworkMonitor";
 import type { Services } from "@/src/services/services";
 import { createNativeSystem } from "@/src/services/system/nativeSystem";
 
 import { loadBrowserAudioFileStore } from "./browserAudioFileStore";
 import { createBrowserAudioPlayer } from "./browserAudioPlayer";
+import { createBrowserFeedback } from "./browserFeedback";
 import { createBrowserHesitationModel } from "./browserHesitationModel";
 import { createBrowserMicrophone } from "./browserMicrophone";
 
@@ -22,7 +22,7 @@ export const createBrowserServices = async () => {
     audioPlayer: createBrowserAudioPlayer(audioFileStore),
     clock: systemClock,
     database: createSqliteDatabase(),
-    feedback: createNativeFeedback(),
+    feedback: createBrowserFeedback(),
     hesitationModel: createBrowserHesitationModel(),
     keyValueStore: AsyncStorage,
     microphone: createBrowserMicrophone(),

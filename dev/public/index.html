@@ -16,6 +16,23 @@
       #root {
         display: flex;
       }
+      /* Gives react-native-web's switch the shape of the iOS one. */
+      div:has(> input[role="switch"]) {
+        width: 51px !important;
+        height: 31px !important;
+        & > div:first-child {
+          height: 100%;
+          border-radius: 16px !important;
+        }
+        & > div:nth-child(2) {
+          scale: 1.35;
+          translate: 5.5px;
+          background-color: white !important;
+        }
+        &:has(:checked) > div:nth-child(2) {
+          translate: -5.5px;
+        }
+      }
     </style>
     <script src="/onnxruntime/ort.wasm.min.js"></script>
   </head>

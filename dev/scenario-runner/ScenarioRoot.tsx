@@ -8,10 +8,12 @@ import { SCENARIOS } from "@/dev/scenarios";
 import { App } from "@/src/App";
 import { LANGUAGES, type Language } from "@/src/domain/language";
 
+import { setFontScale } from "./fontScale";
 import { createActContext, waitForFirstScreen } from "./scenarioActions";
 
 export type ScenarioRunner = {
   names: string[];
+  setFontScale(fontScale: number): void;
   runScenario(name: string, language: Language): Promise<void>;
 };
 
@@ -26,6 +28,7 @@ const createScenarioRunner = (showContent: (content: ReactNode) => void): Scenar
   let keepAliveTimer: ReturnType<typeof setInterval> | undefined;
   return {
     names: Object.keys(SCENARIOS),
+    setFontScale,
     async runScenario(name, language) {
       clearInterval(keepAliveTimer);
       showContent(null);

@@ -12,26 +12,6 @@ export const SIZES = {
 
 export type SizeName = keyof typeof SIZES;
 
-/** Runs in the page. react-native-web has no font scale, so this mirrors `getMaxFontScale`. */
-const applyFontScale = (fontScale: number) => {
-  document.querySelector("#font-scale")?.remove();
-  if (fontScale === 1) {
-    return;
-  }
-  const textElements = [
-    ...document.querySelectorAll<HTMLElement>('[dir="auto"], [dir="auto"] span'),
-  ];
-  const rules = textElements.map((element, index) => {
-    const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
-    const scale = fontFamily.includes("FontAwesome")
-      ? 1
-      : Math.min(fontScale, Math.max(1, 36 / parseFloat(fontSize)));
-    element.dataset.textIndex = String(index);
-    return `[data-text-index="${index}"] { font-size: calc(${fontSize} * ${scale}) !important; line-height: calc(${lineHeight} * ${scale}) !important }`;
-  });
-  document.head.insertAdjacentHTML("beforeend", `<style id="font-scale">${rules.join("")}</style>`);
-};
-
 /** Returns the function that gives `page` a phone's size, safe area and font scale. */
 export const createPageResizer = async (page: Page) => {
   const devTools = await page.context().newCDPSession(page);
@@ -41,7 +21,7 @@ export const createPageResizer = async (page: Page) => {
     await page.setViewportSize({ width, height });
     // react-native-safe-area-context reads new insets at the end of a 50 ms CSS transition.
     await page.waitForTimeout(200);
-    await page.evaluate(applyFontScale, fontScale);
+    await page.evaluate((scale) => scenarioRunner.setFontScale(scale), fontScale);
     await page.evaluate(() =>
       document.querySelector("[data-scroll-target]")?.scrollIntoView({ block: "nearest" }),
     );

@@ -32,7 +32,8 @@ export const RootNavigator = ({ initialRoutes }: Props) => {
     >
       <Stack.Navigator
         initialRouteName={hasCompletedOnboarding ? "Home" : "Onboarding"}
-        screenOptions={{ headerShown: false }}
+        // On iOS 26 a swipe anywhere goes back by default, which competes with scrubbing and sliders.
+        screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
       >
         <Stack.Screen name="Onboarding" component={OnboardingScreen} />
         <Stack.Screen name="Home" component={HomeScreen} />

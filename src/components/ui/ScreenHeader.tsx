@@ -49,6 +49,7 @@ const styles = StyleSheet.create({
     minHeight: 52,
     flexDirection: "row",
     alignItems: "center",
+    justifyContent: "space-between",
     paddingHorizontal: LAYOUT.margin,
   },
   // Equal sides centre the title; a longer trailing label takes its extra width from the title.

@@ -13,7 +13,11 @@ export const Touchable = ({ style, disabled, ...pressableProps }: Props) => (
   <Pressable
     role="button"
     disabled={disabled}
-    style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+    style={({ pressed }) => [
+      style,
+      pressed && styles.pressed,
+      disabled && !pressableProps["aria-busy"] && styles.disabled,
+    ]}
     {...pressableProps}
   />
 );
