@@ -175,5 +175,8 @@ export const createRecordingRepository = (sql: SqlClient) => ({
       await rebuildTranscript(transaction, sessionId);
     }),
 
-  deleteSession: (sessionId: string) => sql.run("DELETE FROM sessions WHERE id = ?", [sessionId]),
+  deleteSession: async (sessionId: string) => {
+    await sql.run("DELETE FROM sessions WHERE id = ?", [sessionId]);
+    await sql.truncateWriteAheadLog();
+  },
 });
