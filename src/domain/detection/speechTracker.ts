@@ -12,7 +12,10 @@ const SPEECH_RELEASE_PROBABILITY = 0.35;
 const MAX_WORD_GAP_MS = 300;
 
 /** An utterance with no more speech than this and no hesitation is a transient: a click, a cough. */
-const MAX_TRANSIENT_MS = 300;
+const MAX_TRANSIENT_MS = 400;
+
+/** Noise masks the faint ends of words, so a pause excludes this much next to each utterance. */
+const PAUSE_MARGIN_MS = 40;
 
 export type SpeechSummary = {
   /** Total length of the utterances, the gaps between their words included. */
@@ -45,9 +48,9 @@ export const createSpeechTracker = (listener: SpeechListener) => {
     speechDurationMs += endMs - Math.max(startMs, previousEndMs);
     speechRange = { startMs: speechRange?.startMs ?? startMs, endMs };
 
-    const silenceMs = startMs - previousEndMs;
-    if (silenceMs > PAUSE_THRESHOLD_MS) {
-      listener.onPause?.({ startMs: previousEndMs, lengthMs: silenceMs });
+    const lengthMs = startMs - previousEndMs - 2 * PAUSE_MARGIN_MS;
+    if (lengthMs > PAUSE_THRESHOLD_MS) {
+      listener.onPause?.({ startMs: previousEndMs + PAUSE_MARGIN_MS, lengthMs });
     }
   };
 

@@ -50,7 +50,7 @@ describe("createAudioAnalyzer", () => {
   it("reports hesitations, pauses and speech at their sample offsets", async () => {
     expect(await analyzeBuffers([RECORDING])).toMatchObject({
       hesitations: [{ detectedAtMs: 1020, token: "um", confidence: 0.75 }],
-      pauses: [{ startMs: 1400, lengthMs: 2000 }],
+      pauses: [{ startMs: 1440, lengthMs: 1920 }],
       speechRange: { startMs: 200, endMs: 4000 },
       speechDurationMs: 1800,
     });

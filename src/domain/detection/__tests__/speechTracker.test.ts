@@ -20,14 +20,14 @@ const trackSections = (...sections) => {
 };
 
 describe("pauses", () => {
-  it("reports a silence of over 1.5 s between two utterances", () => {
-    const { pauses } = trackSections([SPEECH, 1000], [SILENCE, 1520], [SPEECH, 1000]);
+  it("reports a silence of over 1.5 s between two utterances, less 40 ms at each end", () => {
+    const { pauses } = trackSections([SPEECH, 1000], [SILENCE, 1600], [SPEECH, 1000]);
 
-    expect(pauses).toEqual([{ startMs: 1000, lengthMs: 1520 }]);
+    expect(pauses).toEqual([{ startMs: 1040, lengthMs: 1520 }]);
   });
 
-  it("ignores a silence of exactly 1.5 s", () => {
-    const { pauses } = trackSections([SPEECH, 1000], [SILENCE, 1500], [SPEECH, 1000]);
+  it("ignores a silence of exactly 1.5 s between the margins", () => {
+    const { pauses } = trackSections([SPEECH, 1000], [SILENCE, 1580], [SPEECH, 1000]);
 
     expect(pauses).toEqual([]);
   });
@@ -38,7 +38,7 @@ describe("pauses", () => {
     expect(pauses).toEqual([]);
   });
 
-  it.each([20, 300])("does not split a pause at a transient of %d ms", (transientMs) => {
+  it.each([20, 400])("does not split a pause at a transient of %d ms", (transientMs) => {
     const { pauses } = trackSections(
       [SPEECH, 1000],
       [SILENCE, 2000],
@@ -47,7 +47,7 @@ describe("pauses", () => {
       [SPEECH, 1000],
     );
 
-    expect(pauses).toEqual([{ startMs: 1000, lengthMs: 4000 }]);
+    expect(pauses).toEqual([{ startMs: 1040, lengthMs: 3920 }]);
   });
 
   it("splits a pause at a hesitation, however short and faint", () => {
@@ -60,8 +60,8 @@ describe("pauses", () => {
     );
 
     expect(pauses).toEqual([
-      { startMs: 1000, lengthMs: 2000 },
-      { startMs: 3100, lengthMs: 1800 },
+      { startMs: 1040, lengthMs: 1920 },
+      { startMs: 3140, lengthMs: 1720 },
     ]);
   });
 
@@ -69,12 +69,12 @@ describe("pauses", () => {
     const { pauses } = trackSections(
       [SPEECH, 1000],
       [SILENCE, 2000],
-      [SPEECH, 200],
+      [SPEECH, 240],
       [SILENCE, 100],
-      [SPEECH, 200],
+      [SPEECH, 240],
     );
 
-    expect(pauses).toEqual([{ startMs: 1000, lengthMs: 2000 }]);
+    expect(pauses).toEqual([{ startMs: 1040, lengthMs: 1920 }]);
   });
 });
 
