@@ -1,8 +1,12 @@
 import { useTranslation } from "react-i18next";
+import { useWindowDimensions } from "react-native";
 
 import { AppText } from "@/src/components/ui/AppText";
 import { formatDuration } from "@/src/i18n/formatters";
 import type { SessionOverview } from "@/src/storage/sessionRepository";
+
+/** On a narrower screen, body text would wrap for some hesitations and move the buttons. */
+const MIN_WIDTH_FOR_BODY_TEXT = 375;
 
 type Props = { session: SessionOverview; currentIndex: number | null };
 
@@ -11,6 +15,7 @@ export const HesitationCaption = ({
   currentIndex,
 }: Props) => {
   const { t } = useTranslation("sessionDetail");
+  const variant = useWindowDimensions().width < MIN_WIDTH_FOR_BODY_TEXT ? "callout" : "body";
   const count = hesitations.length;
 
   if (count === 0) {
@@ -32,8 +37,11 @@ export const HesitationCaption = ({
         ];
 
   return (
-    <AppText isCentered testID="hesitation-caption">
-      <AppText weight="bold">{title}</AppText> · {description}
+    <AppText variant={variant} isCentered testID="hesitation-caption">
+      <AppText variant={variant} weight="bold">
+        {title}
+      </AppText>{" "}
+      · {description}
     </AppText>
   );
 };

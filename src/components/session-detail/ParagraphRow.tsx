@@ -13,7 +13,7 @@ import {
 import { useFormatters } from "@/src/hooks/useFormatters";
 import { createThemedStyles, LAYOUT } from "@/src/theme/theme";
 
-import { TOKEN_PADDING, TranscriptToken } from "./TranscriptToken";
+import { TranscriptToken } from "./TranscriptToken";
 import type { SessionPlayer } from "./useSessionPlayer";
 
 /** As playback moves to the next word, two tokens render instead of the whole paragraph. */
@@ -75,7 +75,7 @@ const useStyles = createThemedStyles((colors) => ({
   paragraph: {
     flexDirection: "row",
     flexWrap: "wrap",
-    paddingHorizontal: LAYOUT.cardPadding - TOKEN_PADDING,
+    paddingHorizontal: LAYOUT.cardPadding,
     paddingVertical: 6,
     backgroundColor: colors.card,
   },

@@ -47,7 +47,7 @@ export const TranscriptHeader = ({
   return (
     <View style={styles.header} testID="transcript">
       <View style={styles.titleRow}>
-        <AppText role="heading" variant="heading">
+        <AppText role="heading" variant="heading" style={styles.title}>
           {t("transcript.title")}
         </AppText>
         {(isTranscribing || isLoadingWords) && (
@@ -100,6 +100,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopRightRadius: LAYOUT.radius,
     backgroundColor: colors.card,
   },
+  title: { paddingVertical: 8 },
   titleRow: {
     minHeight: LAYOUT.minTouchSize,
     flexDirection: "row",

@@ -7,8 +7,9 @@ import type { TranscriptItem } from "@/src/domain/transcriptLayout";
 import { useFormatters } from "@/src/hooks/useFormatters";
 import { createThemedStyles } from "@/src/theme/theme";
 
-/** Half the space between two words. It is padding, so that no tap falls between them. */
-export const TOKEN_PADDING = 2.25;
+/** Ends each word, so that the gap scales with the text. A trailing plain space would collapse. */
+const NO_BREAK_SPACE = "\u00A0";
+const SPACE_WIDTH = 4.5;
 
 type Props = {
   item: TranscriptItem;
@@ -20,12 +21,15 @@ type Props = {
 export const TranscriptToken = ({ item, isCurrent, onPress }: Props) => {
   const { formatSeconds } = useFormatters();
   const styles = useStyles();
+  const style = [styles.token, item.kind !== "word" && styles.highlightedToken];
 
   const renderContent = () => {
     switch (item.kind) {
       case "word":
         // Bold would widen the current word and reflow the paragraph as it plays.
-        return <AppText color={isCurrent ? "accent" : "text"}>{item.text}</AppText>;
+        return (
+          <AppText color={isCurrent ? "accent" : "text"}>{item.text + NO_BREAK_SPACE}</AppText>
+        );
       case "cautious-phrase":
         return (
           <AppText weight="bold" color="caution" style={styles.cautiousPhrase}>
@@ -40,7 +44,7 @@ export const TranscriptToken = ({ item, isCurrent, onPress }: Props) => {
   };
 
   if (!onPress) {
-    return <View style={styles.token}>{renderContent()}</View>;
+    return <View style={style}>{renderContent()}</View>;
   }
   return (
     // A screen reader gets the paragraph as one element, instead of stopping at every word.
@@ -49,16 +53,17 @@ export const TranscriptToken = ({ item, isCurrent, onPress }: Props) => {
       accessible={false}
       tabIndex={-1}
       onPress={() => onPress(item)}
-      style={styles.token}
+      style={style}
     >
       {renderContent()}
-      {isCurrent && <View style={styles.underline} testID="current-word-underline" />}
+      {isCurrent && <View style={styles.underline} />}
     </Touchable>
   );
 };
 
 const useStyles = createThemedStyles((colors) => ({
-  token: { maxWidth: "100%", minHeight: 30, justifyContent: "center", padding: TOKEN_PADDING },
+  token: { maxWidth: "100%", minHeight: 30, justifyContent: "center", paddingVertical: 2 },
+  highlightedToken: { paddingRight: SPACE_WIDTH },
   cautiousPhrase: {
     overflow: "hidden",
     borderRadius: 5,
@@ -67,8 +72,8 @@ const useStyles = createThemedStyles((colors) => ({
   },
   underline: {
     position: "absolute",
-    left: TOKEN_PADDING,
-    right: TOKEN_PADDING,
+    left: 0,
+    right: SPACE_WIDTH,
     bottom: 0,
     height: 3,
     borderRadius: 1.5,

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/src/components/ui/AppText";
 import { Touchable } from "@/src/components/ui/Touchable";
@@ -10,15 +10,11 @@ import { useFormatters } from "@/src/hooks/useFormatters";
 import { usePreference } from "@/src/hooks/usePreference";
 import { LAYOUT } from "@/src/theme/theme";
 
-/** With less width than this for the title, the figures wrap below it. */
-const MIN_TITLE_WIDTH = 130;
-
 type Props = { session: Session; onPress: () => void; onDelete: () => void };
 
 export const SessionRow = ({ session, onPress, onDelete }: Props) => {
   const { t } = useTranslation("sessions");
   const { formatDateTime, formatDecimal, formatDuration } = useFormatters();
-  const { fontScale } = useWindowDimensions();
   const [practiceLanguage] = usePreference("language");
 
   const { title, testScore, speechRange } = session;
@@ -50,7 +46,7 @@ export const SessionRow = ({ session, onPress, onDelete }: Props) => {
       style={styles.row}
       testID="session-row"
     >
-      <View style={[styles.description, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>
+      <View style={styles.description}>
         <AppText weight="semibold">{titleParts.join(" · ")}</AppText>
         <AppText variant="footnote" color="secondaryText">
           {[dateText, durationText, ...tags].join(" · ")}
@@ -86,7 +82,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: LAYOUT.cardPadding,
     paddingVertical: 13,
   },
-  description: { flexGrow: 1, flexShrink: 1 },
+  // With large text, the figures wrap below the title instead of narrowing it further.
+  description: { flexGrow: 1, flexShrink: 1, flexBasis: "54%" },
   figures: { marginLeft: "auto", alignItems: "flex-end" },
   rate: { flexDirection: "row", alignItems: "baseline", gap: 4 },
 });

@@ -60,7 +60,7 @@ export const TrendCard = ({ trend, listedSessions }: Props) => {
       {points.length > 1 && <TrendChart trend={trend} />}
       {notes.length > 0 && (
         <AppText variant="footnote" color="secondaryText">
-          {notes.join(" ")}
+          {notes.join("\n")}
         </AppText>
       )}
     </Card>

@@ -31,7 +31,7 @@ export const sessionDetail: Translation<typeof english> = {
     waveform_other: "Forme d’onde avec {{count}} hésitations repérées",
     position: "{{position}} sur {{duration}}",
     overview: "Prise entière",
-    visibleRange: "Zoom sur {{start}}–{{end}}",
+    visibleRange: "Zoom {{start}}–{{end}}",
     hesitationPosition: "Hésitation {{number}} sur {{total}}",
     hesitationTime: "« {{token}} » à {{time}}",
     hesitationCount_one: "{{count}} hésitation",

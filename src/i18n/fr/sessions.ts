@@ -46,8 +46,8 @@ export const sessions: Translation<typeof english> = {
     risingAdvice:
       "C’est fréquent sur un nouveau sujet. Essayez la même réponse deux fois de suite.",
     scope: {
-      en: "Compare vos prises en anglais à la sensibilité {{sensitivity}}.",
-      fr: "Compare vos prises en français à la sensibilité {{sensitivity}}.",
+      en: "D’après vos prises en anglais, sensibilité {{sensitivity}}.",
+      fr: "D’après vos prises en français, sensibilité {{sensitivity}}.",
     },
     unavailable: {
       en: "Parlez anglais pendant au moins 10 secondes pour lancer votre courbe.",
