@@ -22,8 +22,8 @@ export const liveSession: Translation<typeof english> = {
   pause: "Pause",
   stop: "Terminer",
   feedback: {
-    beep: { label: "Bip", hint: "Passe à la vibration" },
-    vibrate: { label: "Vibration", hint: "Passe au bip" },
+    beep: { label: "Bip", hint: "Passe au vibreur" },
+    vibrate: { label: "Vibreur", hint: "Passe au bip" },
   },
   actions: {
     resume: "Reprendre",
