@@ -80,6 +80,7 @@ export const debriefScenarios: Scenarios = {
     }),
     act: ({ scrollTo }) => scrollTo("coach-tips-card"),
   }),
+  "debrief-end": createScenario({ act: ({ scrollTo }) => scrollTo("open-session-detail") }),
   "debrief-first-session": createScenario({ previousHesitationCount: null }),
   "debrief-no-hesitations": createScenario({ getOverrides: () => ({ hesitationCount: 0 }) }),
   "debrief-many-hesitations": createScenario({ getOverrides: () => ({ hesitationCount: 22 }) }),
@@ -94,9 +95,10 @@ export const debriefScenarios: Scenarios = {
   "debrief-ended-by-quota": createScenario({ getOverrides: () => ({ endReason: "quota" }) }),
   "debrief-transcript-finishing": createUntranscribedScenario(
     "available",
-    async ({ services, press }) => {
+    async ({ services, press, waitForElement }) => {
       services.transcriber.replies.push("hang");
       await press("transcribe-now");
+      await waitForElement("pace-tile-busy");
     },
   ),
   "debrief-transcript-partial": createScenario({ getOverrides: getPartialTranscript }),
@@ -104,6 +106,13 @@ export const debriefScenarios: Scenarios = {
   "debrief-transcript-permission": createUntranscribedScenario("permission-undetermined"),
   "debrief-transcript-denied": createUntranscribedScenario("permission-denied"),
   "debrief-transcript-download": createUntranscribedScenario("language-not-installed"),
+  "debrief-transcript-downloading": createUntranscribedScenario(
+    "language-not-installed",
+    async ({ services, press }) => {
+      services.transcriber.downloadLanguage = async () => {};
+      await press("transcription-setup-action");
+    },
+  ),
   "debrief-transcript-dictation-off": createUntranscribedScenario("service-disabled"),
   "debrief-transcript-unsupported": createUntranscribedScenario("unsupported"),
 };

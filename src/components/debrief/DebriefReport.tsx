@@ -40,7 +40,7 @@ export const DebriefReport = ({ session, findings }: Props) => {
     >
       <EndReasonNotice endReason={session.endReason} />
       <HeadlineBanner session={session} findings={findings} />
-      <SummaryTiles findings={findings} durationMs={session.durationMs} />
+      <SummaryTiles session={session} findings={findings} />
       <TranscriptNotice
         sessionId={session.id}
         language={session.language}

@@ -27,13 +27,13 @@ export const SummaryTile = ({ tone, title, value, unit, detail, isBusy, testID }
       style={[styles.tile, { backgroundColor: colors[`${tone}Tint`], minWidth }]}
       testID={testID}
     >
-      <AppText variant="caption" color={tone}>
+      <AppText variant="caption" color={tone} style={styles.title}>
         {title}
       </AppText>
       {value === null ? (
         <View aria-hidden style={styles.placeholder}>
           {isBusy ? (
-            <ActivityIndicator color={colors[tone]} />
+            <ActivityIndicator color={colors[tone]} testID={`${testID}-busy`} />
           ) : (
             <AppText variant="figure" color={tone}>
               –
@@ -66,6 +66,8 @@ const styles = StyleSheet.create({
     paddingRight: 6,
     paddingVertical: 13,
   },
+  // Keeps the figures of one row level when only one title wraps.
+  title: { flexGrow: 1 },
   figure: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: 4 },
   placeholder: { minHeight: 44, alignItems: "flex-start", justifyContent: "center" },
 });

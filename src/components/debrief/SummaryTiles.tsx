@@ -4,12 +4,14 @@ import { StyleSheet, View } from "react-native";
 
 import type { Findings } from "@/src/domain/debrief/findings";
 import type { PhraseSummary } from "@/src/domain/debrief/phraseSummary";
+import type { Session } from "@/src/domain/session";
 import { useFormatters } from "@/src/hooks/useFormatters";
 import { LAYOUT } from "@/src/theme/theme";
 
 import { SummaryTile } from "./SummaryTile";
+import { useTranscriptionProgress } from "./useTranscriptionProgress";
 
-type Props = { findings: Findings; durationMs: number };
+type Props = { session: Session; findings: Findings };
 
 const describePhrases = (
   t: TFunction<"debrief">,
@@ -27,14 +29,17 @@ const describePhrases = (
   return t(isDominant ? "phrases.mostly" : "phrases.example", { text });
 };
 
-export const SummaryTiles = ({ findings, durationMs }: Props) => {
+export const SummaryTiles = ({ session, findings }: Props) => {
   const { t } = useTranslation("debrief");
   const { formatDecimal, formatDuration, formatSeconds } = useFormatters();
   const { hesitationSummary, pace, pauseSummary, phraseSummary, transcriptCoverage } = findings;
   const { rate } = hesitationSummary;
   const { longestPause } = pauseSummary;
   const isPending = transcriptCoverage.status === "pending";
-  const noTranscriptReason = t(isPending ? "transcript.pendingShort" : "transcript.needed");
+  const percent = useTranscriptionProgress(session, isPending);
+  const progress =
+    percent === null ? t("transcript.pendingShort") : t("transcript.progress", { percent });
+  const noTranscriptReason = isPending ? progress : t("transcript.needed");
   const noPaceReason = findings.isShort || phraseSummary ? t("pace.tooShort") : noTranscriptReason;
 
   return (
@@ -43,7 +48,7 @@ export const SummaryTiles = ({ findings, durationMs }: Props) => {
         tone="hesitation"
         title={t("hesitations.title")}
         value={hesitationSummary.hesitations.length}
-        unit={t("hesitations.duration", { duration: formatDuration(durationMs) })}
+        unit={t("hesitations.duration", { duration: formatDuration(session.durationMs) })}
         detail={
           rate === null
             ? t("hesitations.noRate")

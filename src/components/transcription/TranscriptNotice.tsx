@@ -33,7 +33,7 @@ export const TranscriptNotice = ({
     onSettled: () => invalidateSessionQueries(queryClient, sessionId),
   });
 
-  if (status === "complete" || status === "pending") {
+  if (status === "complete" || status === "pending" || transcription.isPending) {
     return null;
   }
 

@@ -199,6 +199,7 @@ export const debrief = {
   transcript: {
     needed: "Needs a transcript",
     pendingShort: "Transcribing…",
+    progress: "{{percent}}% transcribed",
     pending: "Finishing the transcript on your phone…",
   },
 };

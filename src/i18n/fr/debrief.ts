@@ -71,9 +71,9 @@ export const debrief: Translation<typeof english> = {
   comparison: {
     short: "Parlez au moins 10 secondes pour un bilan complet",
     first: "Votre prochaine prise sera comparée à celle-ci",
-    fewer: "{{change}} de moins par minute que la dernière fois",
-    more: "{{change}} de plus par minute que la dernière fois",
-    same: "Autant par minute que la dernière fois",
+    fewer: "{{change}} de moins par minute que la dernière fois",
+    more: "{{change}} de plus par minute que la dernière fois",
+    same: "Autant par minute que la dernière fois",
   },
 
   tip: {
@@ -206,6 +206,7 @@ export const debrief: Translation<typeof english> = {
   transcript: {
     needed: "Sans transcription",
     pendingShort: "Transcription…",
+    progress: "{{percent}} % transcrits",
     pending: "La transcription se termine sur votre téléphone…",
   },
 };

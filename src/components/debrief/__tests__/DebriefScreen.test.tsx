@@ -17,6 +17,10 @@ beforeEach(() => {
   services = createTestServices();
 });
 
+afterEach(() => {
+  jest.restoreAllMocks();
+});
+
 const openDebrief = async (sessionId: string) => {
   await renderApp(services, { routes: [{ name: "Debrief", params: { sessionId } }] });
   await flushUpdates(); // The comparison and the availability load after the session.
@@ -137,7 +141,21 @@ describe("a session without a transcript", () => {
     await screen.findByText("Clear and direct");
   });
 
+  test("shows the progress after each segment", async () => {
+    const finishRequests: (() => void)[] = [];
+    services.transcriber.transcribe = () =>
+      new Promise((resolve) => finishRequests.push(() => resolve({ text: "Done", words: null })));
+    await renderDebrief(UNTRANSCRIBED);
+    await pressButton("Transcribe now");
+    await screen.findAllByText("Transcribing…");
+    finishRequests[0]();
+    expect(await screen.findAllByText(/^6\d% transcribed$/)).toHaveLength(2);
+    finishRequests[1]();
+    await screen.findByText("Clear and direct");
+  });
+
   test("says so when Transcribe now fails", async () => {
+    jest.spyOn(console, "warn").mockImplementation(() => {});
     services.transcriber.transcribe = () => Promise.reject(new Error("Recognizer is busy."));
     await renderDebrief(UNTRANSCRIBED);
     await pressButton("Transcribe now");

@@ -13,14 +13,14 @@ test("a session of up to 5 minutes is shown whole", () => {
 
 test("a longer session shows the window with the most hesitations", () => {
   expect(getWaveformRange({ hesitations, durationMs: 600_000 })).toEqual({
-    startMs: 180_000,
-    endMs: 360_000,
+    startMs: 120_000,
+    endMs: 240_000,
   });
 });
 
 test("the window follows the playback position to the end of the session", () => {
   expect(getWaveformRange({ hesitations, durationMs: 600_000 }, 590_000)).toEqual({
-    startMs: 420_000,
+    startMs: 480_000,
     endMs: 600_000,
   });
 });

@@ -130,7 +130,8 @@ export const ENGLISH_GRAMMAR: Grammar = {
   ],
 
   segmentCutContexts: [
-    "a|an|the|my|your|our|their|every|and|but|or|because|if|when|i|we|they|he|she _",
+    "a|an|the|my|your|our|their|every|and|but|or|because|if|when|very|i|we|they|he|she _",
+    "<subject>|<endsInS> <be> _ not",
     "what|which|that|this|any|some|<classifier> _ kind|sort of",
     "<determiner>|<question>|<classifier> kind|sort of _",
     "<end>|<conjunction>|<subordinator> i think|believe|feel|imagine|assume|hope _",

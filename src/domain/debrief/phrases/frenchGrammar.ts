@@ -85,8 +85,9 @@ export const FRENCH_GRAMMAR: Grammar = {
   ],
 
   segmentCutContexts: [
-    "je|que|de|à|le|la|les|mon|ma|mes|et|mais|ou|si|quand|ne _",
-    "<end>|<conjunction>|<subordinator> je pense|crois|trouve|imagine|espère _",
+    "je|tu|il|on|ils|qui|que|de|des|à|le|la|les|mon|ma|mes|et|mais|ou|si|quand|ne _",
+    "<end>|<conjunction>|<subordinator> je ne? pense|crois|trouve|imagine|espère|dirais pas? _",
+    "peut être _ *",
     "je trouve|imagine|espère _ que <subject>|<determiner>",
     "pense _ à mes|nos|vos|ses|ma|notre|votre|eux|lui|elle|ça",
     "ça|cela|il|on|qui _ peut être ^-|que",
