@@ -16,11 +16,11 @@ type Props = {
   sessionId: string;
   language: Language;
   /** While hidden, the coach keeps its state, but requests and counts no tip. */
-  isHidden?: boolean;
+  isHidden: boolean;
 };
 
 /** Not a live region: a screen reader must stay silent while the microphone is open. */
-export const LiveCoachCard = ({ sessionId, language, isHidden = false }: Props) => {
+export const LiveCoachCard = ({ sessionId, language, isHidden }: Props) => {
   const { t } = useTranslation("coaching");
   const { aiCoach } = useDependencies().services;
   const tip = useLiveCoachTip({ sessionId, language, isHidden });

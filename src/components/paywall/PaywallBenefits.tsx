@@ -1,22 +1,21 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/src/components/ui/AppText";
 import { Icon } from "@/src/components/ui/Icon";
 import { Mascot } from "@/src/components/ui/Mascot";
+import { useIsCompactHeight } from "@/src/components/ui/useIsCompactHeight";
 import { useDependencies } from "@/src/hooks/useDependencies";
 
 const OFFLINE_BENEFITS = ["listening"] as const;
 const ALL_BENEFITS = [...OFFLINE_BENEFITS, "analysis", "liveCoach"] as const;
 
-/** On a shorter window, the mascot and the large title would push the prices off the screen. */
-const MIN_REGULAR_WINDOW_HEIGHT = 700;
-
 type Props = { title: string; subtitle?: string };
 
 export const PaywallBenefits = ({ title, subtitle }: Props) => {
   const { t } = useTranslation("paywall");
-  const isCompact = useWindowDimensions().height < MIN_REGULAR_WINDOW_HEIGHT;
+  // On a short window, the mascot and the large title would push the prices off the screen.
+  const isCompact = useIsCompactHeight();
   // A build without an AI URL must not sell the AI features.
   const benefits = useDependencies().services.aiCoach.isConfigured
     ? ALL_BENEFITS

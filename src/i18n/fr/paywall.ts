@@ -7,7 +7,7 @@ export const paywall: Translation<typeof english> = {
     secondsLeft: "Encore {{seconds}}\u00A0s",
     noneLeft: "Temps épuisé",
     thisWeek: "cette semaine",
-    resetDay: "Le lundi {{date}}, vous retrouvez vos {{minutes}}\u00A0minutes gratuites.",
+    resetDay: "Vos {{minutes}}\u00A0min gratuites reviennent lundi ({{date}}).",
   },
   title: "Répétez sans limites",
   reasons: {
