@@ -1,8 +1,7 @@
-import { View } from "react-native";
+import { Pressable, View } from "react-native";
 
 import { AppText } from "@/src/components/ui/AppText";
 import { Chip } from "@/src/components/ui/Chip";
-import { Touchable } from "@/src/components/ui/Touchable";
 import type { TranscriptItem } from "@/src/domain/transcriptLayout";
 import { useFormatters } from "@/src/hooks/useFormatters";
 import { createThemedStyles } from "@/src/theme/theme";
@@ -13,57 +12,67 @@ const SPACE_WIDTH = 4.5;
 
 type Props = {
   item: TranscriptItem;
+  /** Underlines the token. A press makes it current at once, which is its press feedback. */
   isCurrent: boolean;
   /** Undefined when there is no audio to play. */
   onPress?: (item: TranscriptItem) => void;
 };
 
+/** Screen readers skip tokens, and read each paragraph as one element. */
 export const TranscriptToken = ({ item, isCurrent, onPress }: Props) => {
   const { formatSeconds } = useFormatters();
   const styles = useStyles();
-  const style = [styles.token, item.kind !== "word" && styles.highlightedToken];
+  const handlePress = onPress && (() => onPress(item));
+  const underline = <View style={styles.underline} />;
 
-  const renderContent = () => {
-    switch (item.kind) {
-      case "word":
-        // Bold would widen the current word and reflow the paragraph as it plays.
-        return (
-          <AppText color={isCurrent ? "accent" : "text"}>{item.text + NO_BREAK_SPACE}</AppText>
-        );
-      case "cautious-phrase":
-        return (
-          <AppText weight="bold" color="caution" style={styles.cautiousPhrase}>
-            {item.text}
-          </AppText>
-        );
-      case "hesitation":
-        return <Chip tone="hesitation" label={item.text} />;
-      case "pause":
-        return <Chip tone="positive" label={formatSeconds(item.endMs - item.startMs)} />;
-    }
-  };
-
-  if (!onPress) {
-    return <View style={style}>{renderContent()}</View>;
+  // Most tokens are words, so each is a single native view. Bold would reflow the paragraph.
+  if (item.kind === "word") {
+    const word = (
+      <AppText
+        accessible={false}
+        role="none"
+        color={isCurrent ? "accent" : "text"}
+        onPress={handlePress}
+        style={styles.word}
+      >
+        {item.text + NO_BREAK_SPACE}
+      </AppText>
+    );
+    return isCurrent ? (
+      <View style={styles.currentWord}>
+        {word}
+        {underline}
+      </View>
+    ) : (
+      word
+    );
   }
+
   return (
-    // A screen reader gets the paragraph as one element, instead of stopping at every word.
-    <Touchable
-      role="none"
-      accessible={false}
-      tabIndex={-1}
-      onPress={() => onPress(item)}
-      style={style}
-    >
-      {renderContent()}
-      {isCurrent && <View style={styles.underline} />}
-    </Touchable>
+    <Pressable accessible={false} tabIndex={-1} onPress={handlePress} style={styles.highlight}>
+      {item.kind === "cautious-phrase" && (
+        <AppText weight="bold" color="caution" style={styles.cautiousPhrase}>
+          {item.text}
+        </AppText>
+      )}
+      {item.kind === "hesitation" && <Chip tone="hesitation" label={item.text} />}
+      {item.kind === "pause" && (
+        <Chip tone="positive" label={formatSeconds(item.endMs - item.startMs)} />
+      )}
+      {isCurrent && underline}
+    </Pressable>
   );
 };
 
 const useStyles = createThemedStyles((colors) => ({
-  token: { maxWidth: "100%", minHeight: 30, justifyContent: "center", paddingVertical: 2 },
-  highlightedToken: { paddingRight: SPACE_WIDTH },
+  word: { maxWidth: "100%", paddingVertical: 3.5 },
+  currentWord: { maxWidth: "100%" },
+  highlight: {
+    maxWidth: "100%",
+    minHeight: 30,
+    justifyContent: "center",
+    paddingRight: SPACE_WIDTH,
+  },
   cautiousPhrase: {
     overflow: "hidden",
     borderRadius: 5,
@@ -74,7 +83,7 @@ const useStyles = createThemedStyles((colors) => ({
     position: "absolute",
     left: 0,
     right: SPACE_WIDTH,
-    bottom: 0,
+    bottom: 1,
     height: 3,
     borderRadius: 1.5,
     backgroundColor: colors.accent,

@@ -8,7 +8,6 @@ import { createNodeDatabase } from "@/dev/testing/nodeDatabase";
 import { flushPromises, launchRecorder } from "@/dev/testing/recorderHarness";
 import { injectStorageFaults } from "@/dev/testing/storageFaults";
 import { createTestServices } from "@/dev/testing/testServices";
-import { MIGRATIONS } from "@/src/storage/migrations";
 import { openSqlClient } from "@/src/storage/sqlClient";
 
 describe("runTransaction", () => {
@@ -115,7 +114,7 @@ describe("the database file", () => {
     expect(readFileSync(path).equals(expectedBytes)).toBe(true);
   });
 
-  it("costs no audio file when it cannot be opened", async () => {
+  it("causes no audio file to be removed when it cannot be opened", async () => {
     writeFileSync(path, "corrupt ".repeat(1000));
     const services = { ...createTestServices(), database: createNodeDatabase(path) };
     await services.audioFileStore.create("audio/a.wav");

@@ -192,6 +192,20 @@ describe("the transcript", () => {
     expect(audioPlayer.playback).toMatchObject({ positionMs: 12_000, isPlaying: true });
   });
 
+  it("keeps the controls in reach once the player has scrolled away", async () => {
+    await openSession();
+    fireEvent(screen.getByTestId("session-player"), "layout", {
+      nativeEvent: { layout: { y: 70, height: 280 } },
+    });
+
+    fireEvent.scroll(screen.getByTestId("session-detail-list"), {
+      nativeEvent: { contentOffset: { y: 400 } },
+    });
+    await flushUpdates();
+
+    expect(screen.getByRole("button", { name: "Show 0:00 in the transcript" })).toBeVisible();
+  });
+
   it("fills in after Transcribe now", async () => {
     const { transcriber } = await openSession({ words: [] });
     transcriber.replies = ["Welcome everyone."];
