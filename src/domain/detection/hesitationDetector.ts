@@ -16,6 +16,7 @@ const TOKEN_FRAME_COUNT = 5;
 // which is the lowest release threshold. Unlike the crossing, it is independent of the sensitivity.
 const RISE_PROBABILITY = 0.15;
 const ONSET_TO_RISE_MS = 140;
+const MAX_ONSET_TO_DETECTION_MS = 600;
 
 export type Detection = Hesitation & {
   /** End of the frame that crossed the threshold. */
@@ -50,10 +51,15 @@ export const createHesitationDetector = ({ language, sensitivity, listener }: Op
     return umMargin > 0 ? "um" : "uh";
   };
 
+  const estimateOnsetMs = (detectedAtMs: number): number => {
+    const earliestOnsetMs = Math.max(0, lastDetectedAtMs, detectedAtMs - MAX_ONSET_TO_DETECTION_MS);
+    return Math.max(earliestOnsetMs, (riseMs ?? detectedAtMs) - ONSET_TO_RISE_MS);
+  };
+
   const startHesitation = (scores: FrameScores, endMs: number) => {
     tokenFrames = [scores];
     openDetection = {
-      offsetMs: Math.max((riseMs ?? endMs) - ONSET_TO_RISE_MS, lastDetectedAtMs, 0),
+      offsetMs: estimateOnsetMs(endMs),
       detectedAtMs: endMs,
       token: selectToken(),
       confidence: scores.hesitationProbability,

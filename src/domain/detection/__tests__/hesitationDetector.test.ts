@@ -118,6 +118,15 @@ describe("onset estimate", () => {
     expect(detections[0].offsetMs).toBe(0);
   });
 
+  it("is at most 600 ms before the detection when the probability rose long before", () => {
+    const { feedFrames, detections } = setUpDetector();
+
+    feedFrames(2980, 0.2);
+    feedFrames(20, 0.9);
+
+    expect(detections[0].offsetMs).toBe(2400);
+  });
+
   it("is not earlier than the previous detection", () => {
     const { feedFrames, detections } = setUpDetector();
 
