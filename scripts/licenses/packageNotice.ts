@@ -16,6 +16,7 @@ const META_COPYRIGHT = "Copyright (c) Meta Platforms, Inc. and affiliates.";
 const MIT_COPYRIGHTS: Partial<Record<string, string>> = {
   "@react-native": META_COPYRIGHT,
   "@react-native-community/slider": "Copyright (c) 2019 callstack",
+  "fast-base64-decode": "Copyright (c) Linus Unnebäck",
   "metro-runtime": META_COPYRIGHT,
 };
 

@@ -22,7 +22,8 @@ export const LicensesScreen = () => {
   const renderRow = (notice: LicenseNotice) => (
     <ListRow
       key={notice.name}
-      title={notice.name}
+      // A zero-width space lets a long package name wrap after its scope.
+      title={notice.name.replace("/", "/\u200B")}
       description={notice.author ? `${notice.author} · ${notice.license}` : notice.license}
       trailing={<Icon name="chevron-right" size={13} color="secondaryText" />}
       onPress={() => setSelectedNotice(notice)}
@@ -42,7 +43,7 @@ export const LicensesScreen = () => {
         <BottomSheet
           isVisible
           title={selectedNotice.name}
-          description={selectedNotice.license}
+          description={selectedNotice.author}
           onDismiss={closeSheet}
           testID="license-sheet"
         >
