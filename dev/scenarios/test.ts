@@ -1,3 +1,4 @@
+import { createSampleSession } from "@/dev/samples/createSampleSession";
 import { insertSampleTest } from "@/dev/samples/insertSampleTest";
 import type { SessionDetail } from "@/src/domain/session";
 
@@ -11,6 +12,9 @@ const createResultScenario = (...tests: Partial<SessionDetail>[]): Scenario => (
       sessionId = (await insertSampleTest(services, { language, ...overrides })).id;
     }
     return [{ name: "TestResult", params: { sessionId } }];
+  },
+  async act({ waitForElement }) {
+    await waitForElement("test-score");
   },
 });
 
@@ -30,6 +34,10 @@ export const testScenarios: Scenarios = {
   "test-new-best": createResultScenario({ hesitationCount: 3 }, { hesitationCount: 2 }),
   "test-score": createResultScenario({ hesitationCount: 3 }, { hesitationCount: 8 }),
   "test-flawless": createResultScenario({ hesitationCount: 0 }),
-  "test-too-little-speech": createResultScenario({ speechRange: null, speechDurationMs: 7000 }),
+  "test-too-little-speech": createResultScenario({
+    words: createSampleSession({ durationMs: 10_000 }).words,
+    hesitations: [],
+    pauses: [],
+  }),
   "test-stopped-early": createResultScenario({ durationMs: 34_000, endReason: "user" }),
 };

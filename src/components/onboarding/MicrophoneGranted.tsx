@@ -5,6 +5,7 @@ import { Button } from "@/src/components/ui/Button";
 import { Chip } from "@/src/components/ui/Chip";
 import { IconListItem } from "@/src/components/ui/IconListItem";
 import { usePreference } from "@/src/hooks/usePreference";
+import { useTranscriberAvailability } from "@/src/hooks/useTranscriberAvailability";
 
 import { StepLayout } from "./StepLayout";
 import { useFinishOnboarding } from "./useFinishOnboarding";
@@ -12,6 +13,7 @@ import { useFinishOnboarding } from "./useFinishOnboarding";
 export const MicrophoneGranted = () => {
   const { t } = useTranslation("onboarding");
   const [language] = usePreference("language");
+  const { availability } = useTranscriberAvailability(language);
   const { openHome, openTest } = useFinishOnboarding();
   return (
     <StepLayout
@@ -38,16 +40,20 @@ export const MicrophoneGranted = () => {
       testID="onboarding-ready"
     >
       <TranscriptionSetup language={language} />
-      <IconListItem
-        icon="mobile-screen"
-        title={t("ready.placementTitle")}
-        description={t("ready.placementDescription")}
-      />
-      <IconListItem
-        icon="volume-high"
-        title={t("ready.volumeTitle")}
-        description={t("ready.volumeDescription")}
-      />
+      {availability === "available" && (
+        <>
+          <IconListItem
+            icon="mobile-screen"
+            title={t("ready.placementTitle")}
+            description={t("ready.placementDescription")}
+          />
+          <IconListItem
+            icon="volume-high"
+            title={t("ready.volumeTitle")}
+            description={t("ready.volumeDescription")}
+          />
+        </>
+      )}
     </StepLayout>
   );
 };

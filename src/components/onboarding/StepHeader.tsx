@@ -5,13 +5,14 @@ import { View } from "react-native";
 import { IconButton } from "@/src/components/ui/IconButton";
 import { createThemedStyles } from "@/src/theme/theme";
 
-import { STEP_NAMES, type StepProps } from "./steps";
+import { STEP_NAMES } from "./steps";
 
 export const StepHeader = () => {
   const { t } = useTranslation(["onboarding", "common"]);
   const styles = useStyles();
   const navigation = useNavigation();
-  const stepIndex = STEP_NAMES.indexOf(useRoute<StepProps["route"]>().name);
+  const route = useRoute();
+  const stepIndex = STEP_NAMES.findIndex((name) => name === route.name);
   return (
     <View style={styles.header}>
       {stepIndex > 0 && (

@@ -33,8 +33,8 @@ export const StepLayout = ({ pose, badge, title, subtitle, footer, children, tes
       testID={testID}
     >
       <View style={styles.introduction}>
-        <View style={[styles.illustration, !isCompact && styles.spacedIllustration]}>
-          <Mascot pose={pose} size={isCompact ? 72 : 132} />
+        <View style={[styles.illustration, isCompact && styles.compactIllustration]}>
+          <Mascot pose={pose} size={isCompact ? 56 : 132} />
           {badge}
         </View>
         <AppText
@@ -61,10 +61,15 @@ export const StepLayout = ({ pose, badge, title, subtitle, footer, children, tes
 
 const styles = StyleSheet.create({
   content: { paddingTop: 22, gap: 30 },
-  compactContent: { paddingTop: 0, gap: 18 },
+  compactContent: { paddingTop: 0, gap: 14 },
   introduction: { alignItems: "center", gap: 8 },
-  illustration: { alignItems: "center", gap: 6, maxWidth: "100%" },
-  spacedIllustration: { marginBottom: 8 },
+  illustration: { alignItems: "center", gap: 6, maxWidth: "100%", marginBottom: 8 },
+  compactIllustration: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "center",
+    marginBottom: 0,
+  },
   title: { maxWidth: 300 },
   subtitle: { maxWidth: 320 },
   details: { gap: 18 },

@@ -2,7 +2,7 @@ import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
 export const STEP_NAMES = ["PrivacyStep", "LanguageStep", "MicrophoneStep"] as const;
 
-export type StepName = (typeof STEP_NAMES)[number];
+type StepName = (typeof STEP_NAMES)[number];
 
 export type StepParameters = Record<StepName, undefined>;
 

@@ -33,6 +33,7 @@ export const SensitivitySlider = ({ testID }: Props) => {
         // A screen reader's adjustment fires no onSlidingComplete.
         onValueChange={(value) => setSensitivity(Math.round(value))}
         tapToSeek
+        thumbSize={28}
         minimumTrackTintColor={colors.accent}
         maximumTrackTintColor={colors.track}
         thumbTintColor={colors.accent}

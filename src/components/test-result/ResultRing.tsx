@@ -12,12 +12,13 @@ import { AppText } from "@/src/components/ui/AppText";
 import { Mascot } from "@/src/components/ui/Mascot";
 import type { MascotPose } from "@/src/components/ui/MascotDrawing";
 import { useIsCompactHeight } from "@/src/components/ui/useIsCompactHeight";
-import { useColors, type Tone } from "@/src/theme/theme";
+import { useColors, type ColorName } from "@/src/theme/theme";
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 
 const SIZE = 226;
 const COMPACT_SCALE = 0.7;
+const MAX_FONT_SIZE = 92;
 const STROKE_WIDTH = 18;
 const RADIUS = (SIZE - STROKE_WIDTH) / 2;
 const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
@@ -35,11 +36,12 @@ type Props = {
   fraction: number;
   figure: string;
   caption: string;
-  tone: Tone;
+  arcColor: ColorName;
+  trackColor: ColorName;
   pose: MascotPose;
 };
 
-export const ResultRing = ({ fraction, figure, caption, tone, pose }: Props) => {
+export const ResultRing = ({ fraction, figure, caption, arcColor, trackColor, pose }: Props) => {
   const colors = useColors();
   const isCompact = useIsCompactHeight();
   const filledFraction = useSharedValue(0);
@@ -53,23 +55,23 @@ export const ResultRing = ({ fraction, figure, caption, tone, pose }: Props) => 
 
   const scale = isCompact ? COMPACT_SCALE : 1;
   const size = SIZE * scale;
-  const fontSize = (figure.length > 2 ? 72 : 92) * scale;
+  const fontSize = Math.min(MAX_FONT_SIZE, SIZE / figure.length) * scale;
 
   return (
     <View
       accessible
       role="img"
       aria-label={`${figure} ${caption}`}
-      style={[styles.ring, { width: size, height: size, marginVertical: isCompact ? 2 : 12 }]}
+      style={[styles.ring, { width: size, height: size, marginVertical: isCompact ? 6 : 14 }]}
       testID="test-score"
     >
       <View style={styles.drawing}>
         <Svg width={size} height={size} viewBox={`0 0 ${SIZE} ${SIZE}`}>
-          <Circle {...CIRCLE_PROPS} stroke={colors[`${tone}Tint`]} />
+          <Circle {...CIRCLE_PROPS} stroke={colors[trackColor]} />
           {fraction > 0 && (
             <AnimatedCircle
               {...CIRCLE_PROPS}
-              stroke={colors[tone]}
+              stroke={colors[arcColor]}
               strokeLinecap="round"
               strokeDasharray={CIRCUMFERENCE}
               animatedProps={arcProps}

@@ -45,7 +45,8 @@ export const ScoredResult = ({ session, score, onOpenDebrief, onRestart }: Props
           fraction={score / MAX_TEST_SCORE}
           figure={String(score)}
           caption={t("result.outOf", { maxScore: MAX_TEST_SCORE })}
-          tone="accent"
+          arcColor="accent"
+          trackColor="accentTint"
           pose={isNewBest || POSITIVE_VERDICTS.includes(verdict) ? "happy" : "idle"}
         />
       }

@@ -45,7 +45,8 @@ export const UnscoredResult = ({ session, onOpenDebrief, onRestart }: Props) => 
           fraction={reachedMs / requiredMs}
           figure={t("unscored.seconds", { seconds: millisecondsToSeconds(reachedMs) })}
           caption={t(`unscored.${reason}.caption`, { seconds: requiredSeconds })}
-          tone="caution"
+          arcColor="secondaryText"
+          trackColor="divider"
           pose="paused"
         />
       }

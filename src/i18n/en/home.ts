@@ -4,10 +4,10 @@ export const home = {
   start: "Start",
   startHint: "Starts listening and recording a take",
   greeting: {
-    firstUse: "Tap Start and slip in an “{{filler}}”. I’ll catch it.",
+    firstUse: "Tap Start, then try saying “{{filler}}”.",
     ready: "Put me on the table and start talking.",
-    quotaReached: "Out of minutes? The test is always free.",
-    microphoneDenied: "I can’t hear you right now.",
+    quotaReached: "Out of minutes? The test is still free.",
+    microphoneDenied: "I can’t hear you right now.",
   },
   microphoneDenied: {
     title: "The microphone is off",

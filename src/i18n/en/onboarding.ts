@@ -6,7 +6,7 @@ export const onboarding = {
     exampleFiller: "um",
     exampleAfter: "led the team",
     title: "Lose the “um” before the big day",
-    subtitle: "Rehearse out loud. I beep the moment you hesitate.",
+    subtitle: "Rehearse out loud.\nI beep the moment you hesitate.",
     audioTitle: "Your audio stays on this phone",
     audioDescription: "It’s never uploaded, not even for backup.",
     offlineTitle: "Works offline",
@@ -20,7 +20,7 @@ export const onboarding = {
   },
   microphone: {
     title: "I need your microphone",
-    subtitle: "It’s how I hear a hesitation. Your phone will ask you next.",
+    subtitle: "It’s how I hear a hesitation.\nYour phone will ask you next.",
     controlTitle: "Only when you start it",
     controlDescription: "It turns off when you stop or leave the app.",
     replayTitle: "Recorded for your ears only",

@@ -15,12 +15,12 @@ export const settings = {
   trial: {
     title: "Try it with your voice",
     description:
-      "Talk for {{seconds}} seconds and slip in an “{{filler}}” or two. Nothing is saved.",
+      "Talk for {{seconds}} seconds and say “{{filler}}” once or twice. Nothing is saved.",
     starting: "Getting ready…",
     listening: "Listening · {{seconds}} s left",
     hesitations_one: "hesitation",
     hesitations_other: "hesitations",
-    advice: "Missed one? Slide right. Caught a real word? Slide left.",
+    advice: "Missed one? Slide right. A false beep? Slide left.",
     failure: "Uhno couldn’t listen. Check that no call or other app is using the microphone.",
     stop: "Stop",
     tryAgain: "Try again",

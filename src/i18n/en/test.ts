@@ -6,7 +6,7 @@ export const test = {
     talkTitle: { en: "Talk for one minute in English", fr: "Talk for one minute in French" },
     talkDescription: "On this topic, or on anything you like.",
     scoreTitle: "Start with {{maxScore}} points",
-    scoreDescription: "Each hesitation costs {{penalty}}. A silent pause costs nothing.",
+    scoreDescription: "Each hesitation costs {{penalty}}. Pauses are free.",
     freeTitle: "Always free",
     freeDescription: "It never uses your weekly minutes.",
     start: "Start the test",
@@ -25,7 +25,7 @@ export const test = {
     penalty_one: "{{count}} hesitation, {{penalty}} points",
     penalty_other: "{{count}} hesitations, {{penalty}} points each",
     rankings: {
-      first: "Your score to beat",
+      first: "Your best so far",
       newBest: "Up from {{bestScore}}",
       equalsBest: "Matches your best",
       belowBest: "Best so far: {{bestScore}}",

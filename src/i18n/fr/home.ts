@@ -9,7 +9,7 @@ export const home: Translation<typeof english> = {
   greeting: {
     firstUse: "Démarrez et glissez un « {{filler}} », pour voir.",
     ready: "Posez-moi sur la table et lancez-vous.",
-    quotaReached: "Minutes épuisées ? Le test reste gratuit.",
+    quotaReached: "Minutes épuisées ? Le test reste gratuit.",
     microphoneDenied: "Je ne vous entends pas pour l’instant.",
   },
   microphoneDenied: {
@@ -18,14 +18,14 @@ export const home: Translation<typeof english> = {
       "Autorisez-le dans les réglages du téléphone pour qu’Uhno vous entende. Votre voix reste sur l’appareil.",
   },
   recovered: {
-    title: "J’ai récupéré votre prise",
-    message: "Uhno s’est fermé au bout de {{duration}}.",
+    title: "Prise récupérée",
+    message: "Uhno s’est fermé après {{duration}}.",
     open: "Voir le bilan",
     dismiss: "Ignorer",
   },
   test: {
     title: "Test de 60 secondes",
-    withoutScore: "Toujours gratuit · obtenez un score",
+    withoutScore: "Un score, toujours gratuit",
     withScore: "Toujours gratuit · record : {{score}}",
   },
 };

@@ -9,7 +9,7 @@ export const onboarding: Translation<typeof english> = {
     exampleFiller: "euh",
     exampleAfter: "dirigé l’équipe",
     title: "Chassez les « euh » avant le jour J",
-    subtitle: "Répétez à voix haute. Je bipe dès que vous hésitez.",
+    subtitle: "Répétez à voix haute.\nJe bipe dès que vous hésitez.",
     audioTitle: "Votre voix reste sur ce téléphone",
     audioDescription: "Elle n’est jamais envoyée, même en sauvegarde.",
     offlineTitle: "Fonctionne hors ligne",
@@ -19,12 +19,11 @@ export const onboarding: Translation<typeof english> = {
   },
   language: {
     title: "Dans quelle langue répétez-vous ?",
-    subtitle: "Vous pouvez en changer avant chaque prise.",
+    subtitle: "Vous pouvez en changer avant chaque prise.",
   },
   microphone: {
     title: "J’ai besoin de votre micro",
-    subtitle:
-      "C’est lui qui me fait entendre vos hésitations. Votre téléphone va vous demander votre accord.",
+    subtitle: "C’est ainsi que j’entends vos hésitations. Le téléphone va demander votre accord.",
     controlTitle: "Seulement à votre demande",
     controlDescription: "Il se coupe dès que vous arrêtez ou quittez l’app.",
     replayTitle: "Enregistré rien que pour vous",
@@ -32,9 +31,9 @@ export const onboarding: Translation<typeof english> = {
     skip: "Découvrir l’app d’abord",
   },
   denied: {
-    title: "Je ne vous entends pas encore",
+    title: "Je ne vous entends pas encore",
     subtitle: "Le micro est désactivé pour Uhno. Activez-le maintenant ou plus tard.",
-    settingsTitle: "Ouvrez les réglages du téléphone",
+    settingsTitle: "Ouvrez les réglages",
     settingsDescription: "Le bouton ci-dessous mène à la page d’Uhno.",
     allowTitle: "Autorisez le micro",
     allowDescription: "Puis revenez ici pour continuer.",

@@ -9,7 +9,7 @@ export const test: Translation<typeof english> = {
     talkTitle: { en: "Parlez une minute en anglais", fr: "Parlez une minute en français" },
     talkDescription: "De ce sujet, ou de ce que vous voulez.",
     scoreTitle: "Partez avec {{maxScore}} points",
-    scoreDescription: "Chaque hésitation en coûte {{penalty}}. Un silence ne coûte rien.",
+    scoreDescription: "Chaque hésitation en coûte {{penalty}}. Les pauses, rien.",
     freeTitle: "Toujours gratuit",
     freeDescription: "Vos minutes de la semaine restent intactes.",
     start: "Lancer le test",
@@ -28,7 +28,7 @@ export const test: Translation<typeof english> = {
     penalty_one: "{{count}} hésitation, {{penalty}} points",
     penalty_other: "{{count}} hésitations, {{penalty}} points chacune",
     rankings: {
-      first: "Votre score à battre",
+      first: "Votre record à ce jour",
       newBest: "Ancien record : {{bestScore}}",
       equalsBest: "Record égalé",
       belowBest: "Votre record : {{bestScore}}",
