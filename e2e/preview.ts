@@ -74,11 +74,10 @@ export const test = baseTest.extend({
 
 export const pressButton = (page, name) => page.getByRole("button", { name, exact: true }).click();
 
-/** Stops on the last step, which offers the test or Home. */
+/** Reaches the last step, because Chromium's fake microphone comes with its permission granted. */
 export const advanceOnboarding = async (page) => {
-  for (const step of ["privacy", "language", "microphone"]) {
-    await page.getByTestId(`onboarding-${step}-continue`).click();
-  }
+  await page.getByTestId("onboarding-privacy-continue").click();
+  await page.getByTestId("onboarding-language-continue").click();
 };
 
 export const countBeeps = (page) =>
