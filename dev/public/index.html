@@ -20,8 +20,9 @@
       div:has(> input[role="switch"]) {
         width: 51px !important;
         height: 31px !important;
+        justify-content: center;
         & > div:first-child {
-          height: 100%;
+          height: 100% !important;
           border-radius: 16px !important;
         }
         & > div:nth-child(2) {
