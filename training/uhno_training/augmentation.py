@@ -48,8 +48,8 @@ class Augmenter:
     def add_reverberation(self, samples: Signal) -> Signal:
         room_spectrum = self.room_spectra[self.rng.integers(len(self.room_spectra))]
         wet_ratio = self.rng.uniform(0.2, 1)
-        wet: Signal = fft.irfft(fft.rfft(samples) * room_spectrum)
-        return wet_ratio * wet + (1 - wet_ratio) * samples
+        wet = fft.irfft(fft.rfft(samples) * room_spectrum)
+        return np.asarray(wet_ratio * wet + (1 - wet_ratio) * samples)
 
     def add_noise(self, samples: Signal) -> Signal:
         if self.rng.random() < 0.5:
@@ -57,7 +57,7 @@ class Augmenter:
             noise = self.recorded_noise[start : start + ROW_LENGTH]
         else:
             noise = self.steady_noises[self.rng.integers(len(self.steady_noises))]
-        return samples + noise * (SPEECH_RMS * self.draw_gain(-40, -9))
+        return np.asarray(samples + noise * (SPEECH_RMS * self.draw_gain(-40, -9)))
 
     def augment_samples(self, samples: Signal, is_close_microphone: bool) -> Signal:
         if self.rng.random() < 0.15:

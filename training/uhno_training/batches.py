@@ -76,7 +76,7 @@ class BatchSampler:
     def draw_excerpt(self, set_name: str) -> Clip:
         hop_counts = self.cumulative_hop_counts[set_name]
         clip_index = np.searchsorted(hop_counts, self.rng.integers(hop_counts[-1]), side="right")
-        clip = self.clip_sets[set_name][clip_index]
+        clip = self.clip_sets[set_name][int(clip_index)]
         if clip.hop_count < 250:
             return clip
         hop_count = int(self.rng.integers(200, min(clip.hop_count, ROW_HOP_COUNT) + 1))

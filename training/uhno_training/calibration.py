@@ -30,6 +30,6 @@ def hold_probability(current: Tensor, previous: Tensor, hesitation_logit: Tensor
 
 
 CALIBRATIONS = {
-    "en": Calibration(hesitation_weight=0.8, event_weight=0.2, bias=-0.6),
-    "fr": Calibration(hesitation_weight=0.8, event_weight=0.2, bias=-0.6),
+    "en": Calibration(hesitation_weight=0.6, event_weight=0.4, bias=-0.8),
+    "fr": Calibration(hesitation_weight=0.6, event_weight=0.4, bias=-0.8),
 }

@@ -119,9 +119,3 @@ def create_deliberate_word(word: Utterance, rng: Generator) -> Clip:
     stretched = stretch_time(word, int(len(word) * rng.uniform(0.9, 1.4)))
     converted = convert_voice(stretched, draw_pitch(rng))
     return create_isolated_clip(synthesize_speech(converted, rng), None, rng)
-
-
-def create_high_voice_clip(source: SourceFiller, rng: Generator) -> Clip:
-    """Convert a filler and its context to a woman's pitch and formants."""
-    samples = synthesize_speech(convert_voice(source.utterance, rng.uniform(170, 250)), rng)
-    return Clip(samples, source.clip.labels, source.clip.events)

@@ -32,25 +32,23 @@ def compute_channel_response(utterance: Utterance) -> Array:
 
 def adapt_vowel(source: SourceFiller, speech: Utterance, rng: Generator) -> Utterance:
     """Give the source's filler the voice, channel and level of speech."""
-    vowel = convert_voice(source.filler, speech.median_pitch_hz * rng.uniform(0.78, 1.02))
+    pitch_hz = speech.median_pitch_hz * rng.uniform(0.78, 1.02)
+    vowel = convert_voice(source.filler, pitch_hz)
     # The first formant ranges from that of "deux" to that of "peur".
-    vowel = warp_formants(
-        vowel, [500, 1400, 2500], [rng.uniform(410, 540), rng.normal(1420, 50), 2500]
-    )
-    envelope = (
-        vowel.envelope
-        + compute_channel_response(speech)
-        - compute_channel_response(source.utterance)
-    )
+    formants_hz = [rng.uniform(410, 540), rng.normal(1420, 50), 2500]
+    envelope = warp_formants(vowel, [500, 1400, 2500], formants_hz).envelope
+    envelope += compute_channel_response(speech) - compute_channel_response(source.utterance)
 
-    # Move towards the most similar sounds that this speaker really made.
-    differences = speech.envelope[speech.is_voiced] - envelope.mean(axis=0)
+    # A table microphone blurs formants, so move towards the speaker's most similar real vowels.
+    median_power = np.median(speech.log_power[speech.is_voiced])
+    is_vowel = speech.is_voiced & (speech.log_power > median_power - 1)
+    differences = speech.envelope[is_vowel] - envelope.mean(axis=0)
     nearest_hops = np.argsort(differences[:, FORMANT_BINS].std(axis=1))[:4]
-    envelope += rng.uniform(0.2, 1) * differences[nearest_hops].mean(axis=0)
+    envelope += rng.uniform(0.5, 1) * differences[nearest_hops].mean(axis=0)
 
-    target_power = np.median(speech.log_power[speech.is_voiced]) + rng.uniform(-1.2, 0.7)
-    current_power = np.median(Utterance(vowel.pitch_hz, envelope).log_power)
-    return Utterance(vowel.pitch_hz, envelope + target_power - current_power)
+    gain = median_power - np.median(Utterance(vowel.pitch_hz, envelope).log_power)
+    steady_pitch_hz = vowel.pitch_hz.clip(0.93 * pitch_hz, 1.07 * pitch_hz) * vowel.is_voiced
+    return Utterance(steady_pitch_hz, envelope + gain + rng.uniform(-1.2, 0.7))
 
 
 def blend_onset(previous: Utterance, following: Utterance, hop_count: int) -> Utterance:
@@ -72,7 +70,7 @@ def draw_splice_hop(speech: Utterance, rng: Generator) -> int:
 
 
 def create_pause(speech: Utterance, rng: Generator) -> Utterance:
-    hop_count = rng.integers(8, 50)
+    hop_count = int(rng.integers(8, 50))
     return Utterance(np.zeros(hop_count), np.tile(speech.envelope.min(axis=0), (hop_count, 1)))
 
 
@@ -102,3 +100,9 @@ def splice_vowel(speech: Utterance, source: SourceFiller, is_filler: bool, rng: 
     if is_filler:
         clip.events = [Event(start_ms, start_ms + len(vowel) * HOP_MS, "uh", is_clear=True)]
     return clip
+
+
+def create_high_voice_clip(source: SourceFiller, rng: Generator) -> Clip:
+    """Convert a filler and its context to a woman's pitch and formants."""
+    samples = synthesize_speech(convert_voice(source.utterance, rng.uniform(170, 250)), rng)
+    return Clip(samples, source.clip.labels, source.clip.events)

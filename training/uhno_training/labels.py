@@ -4,7 +4,7 @@ import numpy as np
 from numpy.typing import NDArray
 from scipy import ndimage, signal
 
-from .clips import MASKED, PHONE_COLUMN, SPEECH_COLUMN, WORD_COLUMN, Clip
+from .clips import MASKED, PHONE_COLUMN, SPEECH_COLUMN, WORD_COLUMN, Clip, Event
 from .features import HOP_LENGTH, HOP_MS, SAMPLE_RATE_HZ
 from .lexicon import OTHER_CLASS, SILENCE_CLASS, Lexicon
 
@@ -45,3 +45,11 @@ def label_words_uniformly(clip: Clip, lexicon: Lexicon) -> None:
     word_counts = count_active_words(clip)
     clip.labels[word_counts > 1, :SPEECH_COLUMN] = MASKED
     clip.labels[(word_counts == 0) & is_audible] = MASKED
+
+
+def mask_drawn_out_words(clip: Clip, texts: tuple[str, ...]) -> None:
+    clip.events += [
+        Event(word.start_ms, word.end_ms)
+        for word in clip.words
+        if word.text in texts and word.end_ms - word.start_ms >= 280
+    ]

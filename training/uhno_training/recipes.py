@@ -13,6 +13,10 @@ class Recipe:
     rows_per_process: int
     # The fraction of learning_rate that is removed, linearly, by the last step.
     decay_fraction: float = 1.0
+    # The loss weight of a filler's first frames. Below 1, an early detection needs more evidence.
+    onset_weight: float = 1.0
+    # These words are masked, rather than negative, when they are drawn out.
+    masked_words: tuple[str, ...] = ()
 
 
 RECIPES = {

@@ -93,7 +93,8 @@ class StreamingModel(nn.Module):
             center=False,
             return_complex=False,
         )
-        magnitudes = spectrum.transpose(1, 2).square().sum(dim=-1).sqrt()
+        # ReduceL2 runs on the CPU in float32. Explicit squares would overflow float16.
+        magnitudes = torch.linalg.vector_norm(spectrum.transpose(1, 2), dim=-1)
         return compress_bands(self.mel_filters(magnitudes)).view(1, -1)
 
     def forward(self, samples: Tensor, state: Tensor) -> tuple[Tensor, Tensor]:

@@ -1,4 +1,4 @@
-"""Create the synthesized and edited clip sets from the prepared corpus."""
+"""Create the sets of isolated fillers, words and hums: espeak-en, espeak-fr and deliberate."""
 
 import argparse
 from pathlib import Path
@@ -13,11 +13,9 @@ from .filler_edits import (
     analyze_filler,
     create_deliberate_filler,
     create_deliberate_word,
-    create_high_voice_clip,
     create_hum,
     get_nasal_ending,
 )
-from .french_edits import splice_vowel
 from .vocoder import Utterance, analyze_speech
 
 
@@ -58,15 +56,6 @@ def create_deliberate_clips(
     ]
 
 
-def create_spliced_clips(
-    french_clips: list[Clip], sources: list[SourceFiller], count: int, rng: Generator
-) -> list[Clip]:
-    sentences = [utterance for utterance in analyze_clips(french_clips) if len(utterance) > 100]
-    vowels = [source for source in sources if source.event.token == "uh"]
-    pairs = zip(draw_items(sentences, count, rng), draw_items(vowels, count, rng), strict=True)
-    return [splice_vowel(speech, source, rng.random() < 0.6, rng) for speech, source in pairs]
-
-
 def main() -> None:
     parser = argparse.ArgumentParser(description=__doc__)
     parser.add_argument("workspace", type=Path)
@@ -88,19 +77,6 @@ def main() -> None:
     words = analyze_clips(load_clips(workspace, "train", "speech-commands"))
     clips = create_deliberate_clips(english_sources + french_sources[::3], words, rng)
     save_clips(workspace, "train", "deliberate", clips)
-
-    clips = [create_high_voice_clip(source, rng) for source in french_sources]
-    save_clips(workspace, "train", "ami-table-french-high", clips)
-
-    french_clips = load_clips(workspace, "train", "french-read")
-    clips = create_spliced_clips(french_clips, french_sources, 2000, rng)
-    save_clips(workspace, "train", "french-spliced", clips)
-
-    held_out_meetings = load_clips(workspace, "held-out", "ami-table")
-    held_out_sources = analyze_fillers(held_out_meetings, is_french_native=True)
-    french_clips = load_clips(workspace, "validation", "french-read")
-    clips = create_spliced_clips(french_clips, held_out_sources, 200, rng)
-    save_clips(workspace, "held-out", "french-spliced", clips)
 
 
 if __name__ == "__main__":

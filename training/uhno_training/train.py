@@ -15,6 +15,7 @@ from torch.multiprocessing.spawn import start_processes
 
 from .batches import BatchSampler
 from .clips import Clip, load_clips
+from .labels import mask_drawn_out_words
 from .losses import compute_losses
 from .network import HesitationNetwork, load_network
 from .optimizer import Muon
@@ -70,7 +71,7 @@ def run_process(
     mean_losses: dict[str, float] = defaultdict(float)
     for step in range(1, recipe.step_count + 1):
         batch = sampler.draw_batch(recipe.rows_per_process)
-        losses = compute_losses(parallel_network(batch.features), batch)
+        losses = compute_losses(parallel_network(batch.features), batch, recipe.onset_weight)
         network.zero_grad()
         torch.autograd.backward(list(losses.values()))
         nn.utils.clip_grad_norm_(network.parameters(), 3)
@@ -99,10 +100,13 @@ def main() -> None:
     clip_sets = {
         name: load_clips(arguments.workspace, "train", name) for name in recipe.set_weights
     }
+    for clips in clip_sets.values():
+        for clip in clips:
+            mask_drawn_out_words(clip, recipe.masked_words)
     get_checkpoint_path(arguments.workspace, arguments.recipe).parent.mkdir(exist_ok=True)
     with tempfile.TemporaryDirectory() as store_directory:
         # Forked processes share the memory of clip_sets.
-        start_processes(
+        start_processes(  # type: ignore[no-untyped-call]
             run_process,
             (arguments.workspace, arguments.recipe, clip_sets, f"file://{store_directory}/store"),
             nprocs=recipe.process_count,

@@ -3,6 +3,8 @@
 import argparse
 from pathlib import Path
 
+from torch import nn
+
 from .calibration import CALIBRATIONS
 from .clips import load_clips
 from .features import HOP_MS
@@ -12,14 +14,26 @@ from .scoring import Score, compute_logits, compute_probabilities, find_detectio
 SENSITIVITIES = (0, 25, 50, 75, 100)
 
 
+def simulate_float16(network: nn.Module) -> None:
+    """Round the weights, and the input and output of every layer, to float16."""
+    network.half().float()
+    for layer in network.modules():
+        if not list(layer.children()):
+            layer.register_forward_pre_hook(lambda _, inputs: inputs[0].half().float())
+            layer.register_forward_hook(lambda _, __, output: output.half().float())
+
+
 def main() -> None:
     parser = argparse.ArgumentParser(description=__doc__)
     parser.add_argument("workspace", type=Path)
     parser.add_argument("checkpoint", type=Path)
     parser.add_argument("--language", choices=CALIBRATIONS, required=True)
+    parser.add_argument("--float16", action="store_true", help="simulate an accelerator")
     arguments = parser.parse_args()
 
     network = load_network(arguments.checkpoint)
+    if arguments.float16:
+        simulate_float16(network)
     calibration = CALIBRATIONS[arguments.language]
     for split in ("validation", "held-out"):
         for set_path in sorted((arguments.workspace / split).glob("*.pickle")):
