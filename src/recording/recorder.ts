@@ -217,6 +217,7 @@ export const createRecorder = (dependencies: Dependencies) => {
   };
 
   const resetRecorder = async () => {
+    await retrySave();
     await endSession("user");
     store.setState(IDLE_RECORDER_STATE);
   };
@@ -241,7 +242,7 @@ export const createRecorder = (dependencies: Dependencies) => {
     /** Ends the session and removes its audio and rows. The time listened stays charged. */
     discard: () => runSerially(discardSession),
     retrySave: () => runSerially(retrySave),
-    /** Saves a session that is still being recorded, then returns to "idle". */
+    /** Saves a session that is being recorded or whose save has failed, then returns to "idle". */
     reset: () => runSerially(resetRecorder),
   };
 };

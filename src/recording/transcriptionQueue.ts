@@ -1,35 +1,25 @@
 import pLimit from "p-limit";
 import { createStore } from "zustand/vanilla";
 
-import type { Language } from "@/src/domain/language";
 import type { Word } from "@/src/domain/session";
-import { AUDIO_DIRECTORY } from "@/src/services/audio-file-store/audioFileStore";
 import type { Services } from "@/src/services/services";
 import {
   TranscriberUnavailableError,
-  type RecognizedSpeech,
   type TranscriberAvailability,
 } from "@/src/services/transcriber/transcriber";
 import type { SqlClient } from "@/src/storage/sqlClient";
-import {
-  createTranscriptRepository,
-  type SegmentKey,
-  type StoredSegment,
-} from "@/src/storage/transcriptRepository";
+import { createTranscriptRepository, type SegmentKey } from "@/src/storage/transcriptRepository";
 
 import { logFailure } from "./logFailure";
-import { readWavRange, writeWavFile } from "./wavFile";
-import { alignWords } from "./wordTiming";
-
-/** Allows for a recognizer that loads its model and then reads a 12 s segment in real time. */
-export const SEGMENT_TIMEOUT_MS = 30_000;
+import { createPendingSegments } from "./pendingSegments";
+import { recognizeSegment } from "./recognizeSegment";
 
 export type WordsEvent = { sessionId: string; words: Word[]; endMs: number };
 
 export type TranscriptionState = { lastUnavailability: TranscriberAvailability | null };
 
 type Dependencies = {
-  services: Pick<Services, "audioFileStore" | "transcriber">;
+  services: Pick<Services, "audioFileStore" | "system" | "transcriber">;
   sql: SqlClient;
   onSessionChange: (sessionId: string) => void;
 };
@@ -39,43 +29,16 @@ export type TranscriptionQueue = ReturnType<typeof createTranscriptionQueue>;
 /**
  * Transcribes stored segments one at a time, because a new request cancels the running one. The
  * queue holds keys only: each segment's audio is read from the session's file when its turn comes.
+ * It waits while the app is in the background, where the system suspends or refuses requests.
  */
 export const createTranscriptionQueue = ({ services, sql, onSessionChange }: Dependencies) => {
-  const { audioFileStore, transcriber } = services;
   const repository = createTranscriptRepository(sql);
   const store = createStore<TranscriptionState>(() => ({ lastUnavailability: null }));
+  const pendingSegments = createPendingSegments();
   const runSerially = pLimit(1);
   const wordsListeners = new Set<(event: WordsEvent) => void>();
-  const lastKeyBySessionId = new Map<string, SegmentKey>();
-
-  const transcribeWithTimeout = (path: string, language: Language) =>
-    new Promise<RecognizedSpeech>((resolve, reject) => {
-      const controller = new AbortController();
-      const timeout = setTimeout(() => {
-        reject(new Error(`Recognition of ${path} timed out after ${SEGMENT_TIMEOUT_MS} ms.`));
-        controller.abort();
-      }, SEGMENT_TIMEOUT_MS);
-      transcriber
-        .transcribe(path, language, controller.signal)
-        .then(resolve, reject)
-        .finally(() => clearTimeout(timeout));
-    });
-
-  const recognizeWords = async (sessionId: string, segment: StoredSegment): Promise<Word[]> => {
-    const availability = await transcriber.getAvailability(segment.language);
-    // Only a new request shows whether a disabled service has been enabled since.
-    if (availability !== "available" && availability !== "service-disabled") {
-      throw new TranscriberUnavailableError(availability);
-    }
-    const segmentPath = `${AUDIO_DIRECTORY}/${sessionId}-segment-${segment.startMs}.wav`;
-    try {
-      const data = await readWavRange(audioFileStore, segment.audioPath, segment);
-      await writeWavFile(audioFileStore, segmentPath, data);
-      return alignWords(await transcribeWithTimeout(segmentPath, segment.language), segment);
-    } finally {
-      await audioFileStore.remove(segmentPath);
-    }
-  };
+  let isForeground = true;
+  let isRequestInterrupted = false;
 
   /** Returns null when the segment failed or its session has been deleted. */
   const transcribeSegment = async (key: SegmentKey): Promise<WordsEvent | null> => {
@@ -84,7 +47,7 @@ export const createTranscriptionQueue = ({ services, sql, onSessionChange }: Dep
       if (!segment) {
         return null;
       }
-      const words = await recognizeWords(key.sessionId, segment);
+      const words = await recognizeSegment(services, key.sessionId, segment);
       store.setState({ lastUnavailability: null });
       return { sessionId: key.sessionId, words, endMs: segment.endMs };
     } catch (error) {
@@ -98,11 +61,14 @@ export const createTranscriptionQueue = ({ services, sql, onSessionChange }: Dep
   };
 
   const processSegment = async (key: SegmentKey) => {
+    isRequestInterrupted = false;
     const event = await transcribeSegment(key);
-    const isLast = lastKeyBySessionId.get(key.sessionId) === key;
-    if (isLast) {
-      lastKeyBySessionId.delete(key.sessionId);
+    if (event === null && isRequestInterrupted) {
+      // The segment stays pending, so it is requested again.
+      return;
     }
+    pendingSegments.removeFirstKey(key.sessionId);
+    const isLast = !pendingSegments.hasSession(key.sessionId);
     try {
       await repository.saveSegmentResult(key, { words: event?.words ?? null, isLast });
     } catch (error) {
@@ -118,10 +84,27 @@ export const createTranscriptionQueue = ({ services, sql, onSessionChange }: Dep
     }
   };
 
+  const processPendingSegments = async () => {
+    let key = pendingSegments.peekNextKey();
+    while (key && isForeground) {
+      await processSegment(key);
+      key = pendingSegments.peekNextKey();
+    }
+  };
+
+  services.system.subscribeToForeground((isNowForeground) => {
+    isForeground = isNowForeground;
+    if (isForeground) {
+      void runSerially(processPendingSegments);
+    } else {
+      isRequestInterrupted = true;
+    }
+  });
+
   /** Queues a segment whose row and audio are stored. */
   const enqueueSegment = (key: SegmentKey) => {
-    lastKeyBySessionId.set(key.sessionId, key);
-    void runSerially(processSegment, key);
+    pendingSegments.addKey(key);
+    void runSerially(processPendingSegments);
   };
 
   return {
@@ -141,8 +124,5 @@ export const createTranscriptionQueue = ({ services, sql, onSessionChange }: Dep
         wordsListeners.delete(listener);
       };
     },
-
-    /** Resolves when every segment queued so far has been processed. */
-    waitUntilIdle: (): Promise<void> => runSerially(() => undefined),
   };
 };

@@ -61,10 +61,12 @@ export const rebuildTranscript = async (transaction: SqlExecutor, sessionId: str
   }
 };
 
-const settleTranscript = async (transaction: SqlExecutor, sessionId: string) => {
+/** Marks the queued segments that start before `endMs` as failed, and rebuilds the transcript. */
+const settleTranscript = async (transaction: SqlExecutor, sessionId: string, endMs: number) => {
   await transaction.run(
-    "UPDATE transcript_segments SET status = 'failed' WHERE session_id = ? AND status = 'queued'",
-    [sessionId],
+    `UPDATE transcript_segments SET status = 'failed'
+     WHERE session_id = ? AND status = 'queued' AND start_ms < ?`,
+    [sessionId, endMs],
   );
   await rebuildTranscript(transaction, sessionId);
 };
@@ -96,13 +98,16 @@ export const createTranscriptRepository = (sql: SqlClient) => ({
         [words ? "done" : "failed", JSON.stringify(words ?? []), key.sessionId, key.startMs],
       );
       if (isLast) {
-        await settleTranscript(transaction, key.sessionId);
+        // A later segment may have been stored since the caller computed `isLast`.
+        await settleTranscript(transaction, key.sessionId, key.startMs);
       }
     }),
 
   /** Marks the session's queued segments as failed and rebuilds its transcript from the others. */
   settleTranscript: (sessionId: string) =>
-    sql.runTransaction((transaction) => settleTranscript(transaction, sessionId)),
+    sql.runTransaction((transaction) =>
+      settleTranscript(transaction, sessionId, Number.MAX_SAFE_INTEGER),
+    ),
 
   /** Marks the session's failed segments as queued and returns their keys in time order. */
   requeueFailedSegments: (sessionId: string): Promise<SegmentKey[]> =>

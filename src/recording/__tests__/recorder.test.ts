@@ -96,7 +96,7 @@ describe("a session", () => {
     await app.emitAudio(["speech", 3000]);
 
     await app.recorder.discard();
-    await app.transcriptionQueue.waitUntilIdle();
+    await flushPromises();
 
     expect(await app.sql.query(z.unknown(), "SELECT id FROM sessions")).toEqual([]);
     expect(await app.services.audioFileStore.listPaths()).toEqual([]);

@@ -196,6 +196,19 @@ describe("a full disk", () => {
 
     expect(await app.getStoredSession()).toMatchObject({ durationMs: 2000, endReason: "user" });
   });
+
+  it("that has been cleared lets the session be saved when its screen closes", async () => {
+    const { app, faults } = await launchWithFaults();
+    await app.startSession();
+    await app.emitAudio(["speech", 2000]);
+    faults.scheduleFault("fail-always");
+    await app.recorder.stop();
+
+    faults.clearFault();
+    await app.recorder.reset();
+
+    expect(await app.listSessions()).toMatchObject([{ durationMs: 2000 }]);
+  });
 });
 
 it("gives feedback while storage hangs", async () => {

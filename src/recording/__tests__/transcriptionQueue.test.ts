@@ -4,7 +4,7 @@ import { z } from "zod";
 import { flushPromises, launchRecorder } from "@/dev/testing/recorderHarness";
 import { injectStorageFaults } from "@/dev/testing/storageFaults";
 import { createTestServices } from "@/dev/testing/testServices";
-import { SEGMENT_TIMEOUT_MS } from "@/src/recording/transcriptionQueue";
+import { SEGMENT_TIMEOUT_MS } from "@/src/recording/recognizeSegment";
 
 /** Audio for `count` segments, whose speech starts every 8 s. */
 const createSegmentParts = (count) =>
@@ -131,7 +131,7 @@ it("drops the queued segments of a deleted session", async () => {
 
   await app.sessionRepository.deleteSession(session);
   await jest.advanceTimersByTimeAsync(SEGMENT_TIMEOUT_MS);
-  await app.transcriptionQueue.waitUntilIdle();
+  await flushPromises();
 
   expect(app.services.transcriber.requestCount).toBe(1);
   expect(await app.services.audioFileStore.listPaths()).toEqual([]);
@@ -172,6 +172,68 @@ describe("transcribeSession", () => {
     expect((await app.getStoredSession()).transcript).toBe("One. Two.");
     expect(app.services.transcriber.requestCount).toBe(3);
   });
+
+  it("lets a new session go ahead of its remaining segments", async () => {
+    const app = await launchWithReplies("hang", "New session.", "hang");
+    app.services.transcriber.availability = "language-not-installed";
+    const { id } = await app.recordSession(...createSegmentParts(3));
+    app.services.transcriber.availability = "available";
+    await app.transcriptionQueue.transcribeSession(id);
+    await app.startSession();
+    await app.emitAudio(...createSegmentParts(1));
+    await app.recorder.stop();
+
+    await jest.advanceTimersByTimeAsync(SEGMENT_TIMEOUT_MS);
+
+    const { sessionId } = app.recorder.store.getState();
+    const newSession = await app.sessionRepository.getSessionDetail(sessionId);
+    expect(newSession.transcript).toBe("New session.");
+  });
+});
+
+describe("in the background", () => {
+  it("no request starts", async () => {
+    const app = await launchRecorder();
+    await app.startSession();
+    await app.emitAudio(["speech", 2000]);
+
+    app.services.system.setForeground(false);
+    await flushPromises();
+
+    expect(app.services.transcriber.requestCount).toBe(0);
+  });
+
+  it("a failed request is repeated in the foreground", async () => {
+    const app = await launchWithReplies("hang", "One.", "Two.");
+    await app.recordSession(...createSegmentParts(2));
+    app.services.system.setForeground(false);
+    await jest.advanceTimersByTimeAsync(SEGMENT_TIMEOUT_MS);
+
+    app.services.system.setForeground(true);
+
+    const session = await app.getStoredSession();
+    expect(getStatuses(session)).toEqual(["done", "done"]);
+  });
+});
+
+it("keeps a segment queued that is stored just as the previous one completes", async () => {
+  const app = await launchWithReplies("hang");
+  let resolveFirstRequest;
+  jest
+    .spyOn(app.services.transcriber, "transcribe")
+    .mockReturnValueOnce(new Promise((resolve) => (resolveFirstRequest = resolve)));
+  await app.startSession();
+  await app.emitAudio(...createSegmentParts(1), ["speech", 2000]);
+  let unlockDatabase;
+  void app.sql.runTransaction(() => new Promise((resolve) => (unlockDatabase = resolve)));
+  void app.recorder.stop();
+  await flushPromises();
+
+  resolveFirstRequest({ text: "One.", words: null });
+  await flushPromises();
+  unlockDatabase();
+
+  expect(getStatuses(await app.getStoredSession())).toEqual(["done", "queued"]);
 });
 
 it("does as many writes for the 20th segment of a session as for the second", async () => {
