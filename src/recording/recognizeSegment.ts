@@ -15,23 +15,25 @@ import { alignWords } from "./wordTiming";
 /** Allows for a recognizer that loads its model and then reads a 12 s segment in real time. */
 export const SEGMENT_TIMEOUT_MS = 30_000;
 
-const transcribeWithTimeout = (transcriber: Transcriber, path: string, language: Language) =>
+/** The recognizer needs a closed file, so each segment is copied here in turn. */
+export const SEGMENT_AUDIO_PATH = `${AUDIO_DIRECTORY}/segment.wav`;
+
+const transcribeWithTimeout = (transcriber: Transcriber, language: Language) =>
   new Promise<RecognizedSpeech>((resolve, reject) => {
     const controller = new AbortController();
     const timeout = setTimeout(() => {
-      reject(new Error(`Recognition of ${path} timed out after ${SEGMENT_TIMEOUT_MS} ms.`));
+      reject(new Error(`Recognition of a segment timed out after ${SEGMENT_TIMEOUT_MS} ms.`));
       controller.abort();
     }, SEGMENT_TIMEOUT_MS);
     transcriber
-      .transcribe(path, language, controller.signal)
+      .transcribe(SEGMENT_AUDIO_PATH, language, controller.signal)
       .then(resolve, reject)
       .finally(() => clearTimeout(timeout));
   });
 
-/** Returns the words of `segment`. The recognizer needs a closed file, so it gets a temporary copy. */
+/** Returns the words of `segment`. Calls must not overlap. */
 export const recognizeSegment = async (
   { audioFileStore, transcriber }: Pick<Services, "audioFileStore" | "transcriber">,
-  sessionId: string,
   segment: StoredSegment,
 ): Promise<Word[]> => {
   const availability = await transcriber.getAvailability(segment.language);
@@ -39,13 +41,11 @@ export const recognizeSegment = async (
   if (availability !== "available" && availability !== "service-disabled") {
     throw new TranscriberUnavailableError(availability);
   }
-  const segmentPath = `${AUDIO_DIRECTORY}/${sessionId}-segment-${segment.startMs}.wav`;
   try {
     const data = await readWavRange(audioFileStore, segment.audioPath, segment);
-    await writeWavFile(audioFileStore, segmentPath, data);
-    const speech = await transcribeWithTimeout(transcriber, segmentPath, segment.language);
-    return alignWords(speech, segment);
+    await writeWavFile(audioFileStore, SEGMENT_AUDIO_PATH, data);
+    return alignWords(await transcribeWithTimeout(transcriber, segment.language), segment);
   } finally {
-    await audioFileStore.remove(segmentPath);
+    await audioFileStore.remove(SEGMENT_AUDIO_PATH);
   }
 };

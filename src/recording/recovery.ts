@@ -2,6 +2,8 @@ import { createRecordingRepository } from "@/src/storage/recordingRepository";
 import { createTranscriptRepository } from "@/src/storage/transcriptRepository";
 
 import { finalizeSession, type StorageDependencies } from "./finalizeSession";
+import { logFailure } from "./logFailure";
+import { SEGMENT_AUDIO_PATH } from "./recognizeSegment";
 
 /**
  * Completes what a killed app left behind. Call it at launch, before any session starts. A repair
@@ -18,4 +20,6 @@ export const recoverUnfinishedSessions = async (dependencies: StorageDependencie
 
   const unsettledIds = await transcriptRepository.listSessionIdsWithQueuedSegments();
   await Promise.allSettled(unsettledIds.map(transcriptRepository.settleTranscript));
+
+  await dependencies.services.audioFileStore.remove(SEGMENT_AUDIO_PATH).catch(logFailure);
 };

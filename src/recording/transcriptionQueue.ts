@@ -47,7 +47,7 @@ export const createTranscriptionQueue = ({ services, sql, onSessionChange }: Dep
       if (!segment) {
         return null;
       }
-      const words = await recognizeSegment(services, key.sessionId, segment);
+      const words = await recognizeSegment(services, segment);
       store.setState({ lastUnavailability: null });
       return { sessionId: key.sessionId, words, endMs: segment.endMs };
     } catch (error) {

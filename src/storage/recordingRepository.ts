@@ -10,6 +10,7 @@ import type {
   TranscriptSegment,
 } from "@/src/domain/session";
 
+import { readPeaks } from "./sessionRows";
 import type { SqlClient, SqlExecutor } from "./sqlClient";
 import { rebuildTranscript, type SpeechSegment } from "./transcriptRepository";
 
@@ -148,14 +149,7 @@ export const createRecordingRepository = (sql: SqlClient) => ({
     return session ?? null;
   },
 
-  readPeaks: async (sessionId: string): Promise<number[]> => {
-    const chunks = await sql.query(
-      z.object({ peaks: z.instanceof(Uint8Array) }),
-      "SELECT peaks FROM peak_chunks WHERE session_id = ? ORDER BY start_index",
-      [sessionId],
-    );
-    return chunks.flatMap((chunk) => Array.from(chunk.peaks));
-  },
+  readPeaks: (sessionId: string) => readPeaks(sql, sessionId),
 
   finishSession: (sessionId: string, result: SessionResult) =>
     sql.runTransaction(async (transaction) => {

@@ -123,6 +123,15 @@ describe("a hung segment", () => {
 
     expect(getStatuses(await relaunchedApp.getStoredSession())).toEqual(["done", "failed"]);
   });
+
+  it("has its temporary file removed by the next launch if the app is killed meanwhile", async () => {
+    const app = await launchWithReplies("hang");
+    const { audioPath } = await app.recordSession(["speech", 1000]);
+
+    await launchRecorder({ services: app.services });
+
+    expect(await app.services.audioFileStore.listPaths()).toEqual([audioPath]);
+  });
 });
 
 it("drops the queued segments of a deleted session", async () => {
