@@ -60,22 +60,34 @@ export const createNativeAudioPlayer = (dependencies: Dependencies): AudioPlayer
       throw error;
     }
 
+    let isPlayRequested = false;
+    const pausePlayer = () => {
+      isPlayRequested = false;
+      player.pause();
+    };
+
     player.addListener("playbackStatusUpdate", (status) => {
-      if (status.didJustFinish) {
-        // A finished Android player would start again after the next seek.
-        player.pause();
+      // `playing` is false while iOS buffers, which is not a pause.
+      const isRunning = status.timeControlStatus !== "paused";
+      // expo-audio resumes a player after the background or a call, even one paused in between.
+      const wasResumedAutomatically = isRunning && !isPlayRequested;
+      // A finished Android player would start again after the next seek.
+      if (wasResumedAutomatically || status.didJustFinish) {
+        pausePlayer();
       }
       onStatus({
         positionMs: Math.round(status.currentTime * 1000),
-        // `playing` is false while iOS buffers, which is not a pause.
-        isPlaying: status.timeControlStatus !== "paused" && !status.didJustFinish,
+        isPlaying: isRunning && isPlayRequested,
       });
     });
 
     return {
       seekTo: (positionMs) => seekPlayer(player, positionMs),
-      play: () => player.play(),
-      pause: () => player.pause(),
+      play: () => {
+        isPlayRequested = true;
+        player.play();
+      },
+      pause: pausePlayer,
       release: () => releasePlayer(player),
     };
   },

@@ -96,19 +96,32 @@ describe("a playback", () => {
     ["waitingToPlayAtSpecifiedRate", true],
     ["paused", false],
   ])("reports timeControlStatus %s as isPlaying %s", async (timeControlStatus, isPlaying) => {
-    const { onStatus, player } = await loadPlayback();
+    const { onStatus, playback, player } = await loadPlayback();
+    playback.play();
 
     player.emitStatus({ currentTime: 1.5, timeControlStatus });
 
     expect(onStatus).toHaveBeenCalledWith({ positionMs: 1500, isPlaying });
   });
 
+  it("pauses a player that expo-audio resumes after it was paused", async () => {
+    const { onStatus, playback, player } = await loadPlayback();
+    playback.play();
+    playback.pause();
+
+    player.emitStatus({ currentTime: 1.5, timeControlStatus: "playing" });
+
+    expect(player.calls).toEqual(["play", "pause", "pause"]);
+    expect(onStatus).toHaveBeenCalledWith({ positionMs: 1500, isPlaying: false });
+  });
+
   it("pauses at the end of the file", async () => {
-    const { onStatus, player } = await loadPlayback();
+    const { onStatus, playback, player } = await loadPlayback();
+    playback.play();
 
     player.emitStatus({ currentTime: 60, timeControlStatus: "playing", didJustFinish: true });
 
-    expect(player.calls).toEqual(["pause"]);
+    expect(player.calls).toEqual(["play", "pause"]);
     expect(onStatus).toHaveBeenCalledWith({ positionMs: 60_000, isPlaying: false });
   });
 
