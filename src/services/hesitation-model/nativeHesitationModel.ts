@@ -1,8 +1,9 @@
 import type { InferenceSession } from "@/modules/hesitation-model";
-import { decodeFrameScores, FRAME_SAMPLE_COUNT } from "@/src/domain/detection/frame";
+import { decodeFrameScores } from "@/src/domain/detection/frame";
 import type { Language } from "@/src/domain/language";
 import type { Clock } from "@/src/services/clock/clock";
 
+import { assertAcceleratorUsable, probeSession } from "./acceleratorProbe";
 import type { HesitationModel } from "./hesitationModel";
 
 export type ModelFile = { uri: string; stateLength: number };
@@ -14,54 +15,68 @@ type Dependencies = {
   logMessage: (message: string) => void;
 };
 
-const PROBE_FRAME_COUNT = 10;
+/** Returns a session on Core ML or NNAPI, or on the CPU when the accelerator is unusable. */
+const openSession = async (dependencies: Dependencies, language: Language) => {
+  const { clock, createSession, getModelFile, logMessage } = dependencies;
+  const { uri, stateLength } = await getModelFile(language);
 
-/** Inference blocks the JavaScript thread, so it may take a quarter of each 20 ms frame. */
-const MAX_INFERENCE_MS = 5;
+  const cpuSession = createSession();
+  await cpuSession.loadModel(uri, stateLength, false);
+  const cpuResult = probeSession(cpuSession, clock);
+  logMessage(`Hesitation model "${language}" takes ${cpuResult.inferenceMs} ms a frame on cpu.`);
 
-/**
- * Returns the mean time per frame. A driver can accept a model and then fail on it, overflow float16
- * or run slower than real time; each of these throws.
- */
-const probeAccelerator = (session: InferenceSession, clock: Clock): number => {
-  const silence = new Float32Array(FRAME_SAMPLE_COUNT);
-  // The first call initializes the accelerator, so it is not timed.
-  let scores = session.runInference(silence);
-  const startMs = clock.now().getTime();
-  for (let frameIndex = 0; frameIndex < PROBE_FRAME_COUNT; frameIndex++) {
-    scores = session.runInference(silence);
+  const acceleratedSession = createSession();
+  try {
+    const provider = await acceleratedSession.loadModel(uri, stateLength, true);
+    const result = probeSession(acceleratedSession, clock);
+    assertAcceleratorUsable(result, cpuResult);
+    logMessage(
+      `Hesitation model "${language}" runs on ${provider}: ${result.inferenceMs} ms a frame.`,
+    );
+    cpuSession.unloadModel();
+    return acceleratedSession;
+  } catch (acceleratorError) {
+    logMessage(`Hesitation model "${language}" runs on cpu: ${String(acceleratorError)}`);
+    acceleratedSession.unloadModel();
+    return cpuSession;
   }
-  const inferenceMs = (clock.now().getTime() - startMs) / PROBE_FRAME_COUNT;
-  session.resetState();
-
-  if (!scores.every(Number.isFinite)) {
-    throw new Error(`Scores for silence are [${scores.join(", ")}].`);
-  }
-  if (inferenceMs > MAX_INFERENCE_MS) {
-    throw new Error(`A frame takes ${inferenceMs} ms; the limit is ${MAX_INFERENCE_MS} ms.`);
-  }
-  return inferenceMs;
 };
 
-/** Runs each model on Core ML or NNAPI, and on the CPU when the accelerator is unusable. */
-export const createNativeHesitationModel = (dependencies: Dependencies): HesitationModel => ({
-  load: async (language) => {
-    const { clock, createSession, getModelFile, logMessage } = dependencies;
-    const { uri, stateLength } = await getModelFile(language);
-    const session = createSession();
-    try {
-      const provider = await session.loadModel(uri, stateLength, true);
-      const inferenceMs = probeAccelerator(session, clock);
-      logMessage(`Hesitation model "${language}" runs on ${provider}: ${inferenceMs} ms a frame.`);
-    } catch (acceleratorError) {
-      const provider = await session.loadModel(uri, stateLength, false);
-      logMessage(`Hesitation model "${language}" runs on ${provider}: ${String(acceleratorError)}`);
-    }
+export const createNativeHesitationModel = (dependencies: Dependencies): HesitationModel => {
+  // An accelerator compiles the model for every new session, which delays the start of a recording.
+  const idleSessions = new Map<Language, InferenceSession>();
 
-    return {
-      runInference: async (frame) => decodeFrameScores(session.runInference(frame)),
-      resetState: () => session.resetState(),
-      unload: async () => session.unloadModel(),
-    };
-  },
-});
+  const acquireSession = async (language: Language) => {
+    const idleSession = idleSessions.get(language);
+    idleSessions.delete(language);
+    return idleSession ?? openSession(dependencies, language);
+  };
+
+  const releaseSession = (language: Language, session: InferenceSession) => {
+    idleSessions.get(language)?.unloadModel();
+    idleSessions.set(language, session);
+  };
+
+  return {
+    load: async (language) => {
+      let session: InferenceSession | null = await acquireSession(language);
+      session.resetState();
+
+      return {
+        runInference: async (frame) => {
+          if (session === null) {
+            throw new Error(`The model for language "${language}" is unloaded.`);
+          }
+          return decodeFrameScores(session.runInference(frame));
+        },
+        resetState: () => session?.resetState(),
+        unload: async () => {
+          if (session !== null) {
+            releaseSession(language, session);
+            session = null;
+          }
+        },
+      };
+    },
+  };
+};
