@@ -33,10 +33,10 @@ import {
   type LocaleResolver,
 } from "./transcriber/recognitionLocale";
 
-const createPrivateDatabase = (): Database => ({
+const createPrivateDatabase = (database: Database): Database => ({
   open: async () => {
     createPrivateDirectory(DATABASE_DIRECTORY);
-    return createSqliteDatabase().open();
+    return database.open();
   },
 });
 
@@ -71,7 +71,7 @@ export const createNativeServices = (): Services => {
     }),
     billing: createUnavailableBilling(),
     clock: systemClock,
-    database: createPrivateDatabase(),
+    database: createPrivateDatabase(createSqliteDatabase()),
     feedback: createNativeFeedback({
       audioSession,
       createPlayer: createAudioPlayer,
