@@ -59,8 +59,8 @@ export const createSpeechModuleStandIn = () => ({
   start: jest.fn(),
   abort: jest.fn(),
   androidTriggerOfflineModelDownload: jest.fn(async () => ({ status: "download_success" })),
-  getPermissionsAsync: jest.fn(async () => PERMISSION_RESPONSES.granted),
-  requestPermissionsAsync: jest.fn(async () => PERMISSION_RESPONSES.granted),
+  getMicrophonePermissionsAsync: jest.fn(async () => PERMISSION_RESPONSES.granted),
+  requestMicrophonePermissionsAsync: jest.fn(async () => PERMISSION_RESPONSES.granted),
   // Answers for the phone's default locale, whichever locale is requested.
   supportsOnDeviceRecognition: () => true,
 });

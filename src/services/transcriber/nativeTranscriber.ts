@@ -19,7 +19,9 @@ type Dependencies = {
   speechModule: Recognizer &
     Pick<
       typeof ExpoSpeechRecognitionModule,
-      "androidTriggerOfflineModelDownload" | "getPermissionsAsync" | "requestPermissionsAsync"
+      | "androidTriggerOfflineModelDownload"
+      | "getMicrophonePermissionsAsync"
+      | "requestMicrophonePermissionsAsync"
     >;
 };
 
@@ -56,7 +58,8 @@ export const createNativeTranscriber = (dependencies: Dependencies): Transcriber
     if (support.status !== "available") {
       return support;
     }
-    const permission = getPermissionStatus(await speechModule.getPermissionsAsync());
+    // iOS's speech permission is for server recognition, and its prompt says that Apple gets audio.
+    const permission = getPermissionStatus(await speechModule.getMicrophonePermissionsAsync());
     return permission === "granted" ? support : { status: `permission-${permission}` };
   };
 
@@ -78,7 +81,7 @@ export const createNativeTranscriber = (dependencies: Dependencies): Transcriber
   return {
     getAvailability: async (language) => (await getReadiness(language)).status,
     requestPermission: async () => {
-      await speechModule.requestPermissionsAsync();
+      await speechModule.requestMicrophonePermissionsAsync();
     },
     downloadLanguage: async (language) => {
       const { locale } = await resolveLocale(language);

@@ -5,6 +5,7 @@ import type {
 
 import type { Word } from "@/src/domain/session";
 
+import { removeDuplicateUtterances, type Utterance } from "./duplicateUtterances";
 import type { RecognizedSpeech } from "./transcriber";
 
 // Android times only the start of a word: it lasts until the next one, and the last has no length.
@@ -33,6 +34,10 @@ const convertSegment = ({ segment, startTimeMillis, endTimeMillis }: ResultSegme
 
 /** Segments can lack the transcript's punctuation, so the text comes from the transcript. */
 const extractWords = ({ transcript, segments }: RecognitionResult): Word[] => {
+  // Services without word times report no segments, or zero for every time.
+  if (segments.every((segment) => segment.endTimeMillis <= 0)) {
+    return [];
+  }
   const words = segments.flatMap(convertSegment);
   const texts = splitWords(transcript);
   return texts.length === words.length
@@ -40,16 +45,10 @@ const extractWords = ({ transcript, segments }: RecognitionResult): Word[] => {
     : words;
 };
 
-/** iOS can report an utterance again, extended or not. The repetition starts at the same time. */
-const isRepeatedBy = (result: RecognitionResult, nextResult: RecognitionResult | undefined) =>
-  result.segments.some((segment) => segment.endTimeMillis > 0) &&
-  result.segments[0].startTimeMillis === nextResult?.segments[0]?.startTimeMillis;
-
-/** Services without word times report no segments, or zero for every time. */
-const hasUsableTimes = (wordsByResult: Word[][]): boolean => {
-  const startTimesMs = wordsByResult.flat().map((word) => word.startMs);
+const hasUsableTimes = (utterances: Utterance[]): boolean => {
+  const startTimesMs = utterances.flatMap(({ words }) => words.map((word) => word.startMs));
   return (
-    wordsByResult.every((words) => words.length > 0) &&
+    utterances.every(({ words }) => words.length > 0) &&
     startTimesMs.some((startMs) => startMs > 0) &&
     startTimesMs.every((startMs, index) => index === 0 || startMs >= startTimesMs[index - 1])
   );
@@ -57,12 +56,13 @@ const hasUsableTimes = (wordsByResult: Word[][]): boolean => {
 
 /** Concatenates the final results of one request. */
 export const mergeRecognitionResults = (results: RecognitionResult[]): RecognizedSpeech => {
-  const distinctResults = results
-    .filter(({ transcript }) => splitWords(transcript).length > 0)
-    .filter((result, index, spokenResults) => !isRepeatedBy(result, spokenResults[index + 1]));
-  const wordsByResult = distinctResults.map(extractWords);
+  const utterances = removeDuplicateUtterances(
+    results
+      .filter(({ transcript }) => splitWords(transcript).length > 0)
+      .map((result) => ({ text: result.transcript.trim(), words: extractWords(result) })),
+  );
   return {
-    text: distinctResults.map(({ transcript }) => transcript.trim()).join(" "),
-    words: hasUsableTimes(wordsByResult) ? wordsByResult.flat() : null,
+    text: utterances.map(({ text }) => text).join(" "),
+    words: hasUsableTimes(utterances) ? utterances.flatMap(({ words }) => words) : null,
   };
 };

@@ -3,6 +3,7 @@ import type { Word } from "@/src/domain/session";
 
 export type TranscriberAvailability =
   | "available"
+  /** On both platforms, recognition needs the microphone permission, even for a file. */
   | "permission-undetermined"
   | "permission-denied"
   /** Android: `downloadLanguage` installs it. */

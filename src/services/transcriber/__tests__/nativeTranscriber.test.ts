@@ -115,20 +115,33 @@ describe("setup", () => {
     ["granted", "available"],
     ["neverAsked", "permission-undetermined"],
     ["blocked", "permission-denied"],
-  ])("reports a permission that is %s as %s", async (permission, expectedAvailability) => {
-    const { speechModule, transcriber } = setUpTranscriber();
-    speechModule.getPermissionsAsync.mockResolvedValue(PERMISSION_RESPONSES[permission]);
+  ])(
+    "reports a microphone permission that is %s as %s",
+    async (permission, expectedAvailability) => {
+      const { speechModule, transcriber } = setUpTranscriber();
+      speechModule.getMicrophonePermissionsAsync.mockResolvedValue(
+        PERMISSION_RESPONSES[permission],
+      );
 
-    expect(await transcriber.getAvailability("en")).toBe(expectedAvailability);
-  });
+      expect(await transcriber.getAvailability("en")).toBe(expectedAvailability);
+    },
+  );
 
   it("does not start without the permission, so that no dialog interrupts a session", async () => {
     const { speechModule, startRequest } = setUpTranscriber();
-    speechModule.getPermissionsAsync.mockResolvedValue(PERMISSION_RESPONSES.neverAsked);
+    speechModule.getMicrophonePermissionsAsync.mockResolvedValue(PERMISSION_RESPONSES.neverAsked);
 
     await startRequest();
 
     expect(speechModule.start).not.toHaveBeenCalled();
+  });
+
+  it("requests the microphone permission, not the speech recognition permission", async () => {
+    const { speechModule, transcriber } = setUpTranscriber();
+
+    await transcriber.requestPermission();
+
+    expect(speechModule.requestMicrophonePermissionsAsync).toHaveBeenCalledTimes(1);
   });
 
   it("downloads the locale that Android offers for the language", async () => {

@@ -28,6 +28,58 @@ describe("mergeRecognitionResults", () => {
     expect(texts).toEqual(["Hello", "there"]);
   });
 
+  describe("given two utterances with a pause between them", () => {
+    const firstSegments = [
+      ["We", 200, 400],
+      ["grew.", 400, 900],
+    ];
+    const secondSegments = [
+      ["Sales", 3000, 3400],
+      ["doubled", 3400, 3900],
+      ["too.", 3900, 4200],
+    ];
+    const first = createResult("We grew.", ...firstSegments);
+    const second = createResult("Sales doubled too.", ...secondSegments);
+    const both = createResult("We grew. Sales doubled too.", ...firstSegments, ...secondSegments);
+
+    it.each([
+      ["restarts its text after the pause", [first, second]],
+      ["restarts its text and repeats the last utterance", [first, second, second]],
+      ["restarts its text and then reports all of it", [first, second, both]],
+      ["accumulates its text", [first, both, both]],
+      ["accumulates its text and repeats the last utterance", [first, both, second]],
+    ])("returns each word once when the recognizer %s", (_description, results) => {
+      expect(getWordTexts(results)).toEqual(["We", "grew.", "Sales", "doubled", "too."]);
+    });
+  });
+
+  it("recognizes a second report whose times, case and punctuation differ", () => {
+    const texts = getWordTexts([
+      createResult("hello there", ["hello", 200, 600], ["there", 600, 900]),
+      createResult("Hello, there.", ["Hello,", 230, 630], ["there.", 630, 930]),
+    ]);
+
+    expect(texts).toEqual(["Hello,", "there."]);
+  });
+
+  it("recognizes a second report that revises the spelling", () => {
+    const texts = getWordTexts([
+      createResult("Too", ["Too", 200, 600]),
+      createResult("Two", ["Two", 200, 600]),
+    ]);
+
+    expect(texts).toEqual(["Two"]);
+  });
+
+  it("keeps different utterances that are each timed from zero", () => {
+    const speech = mergeRecognitionResults([
+      createResult("I know.", ["I", 0, 200], ["know.", 200, 600]),
+      createResult("I tried it.", ["I", 0, 150], ["tried", 150, 500], ["it.", 500, 700]),
+    ]);
+
+    expect(speech).toEqual({ text: "I know. I tried it.", words: null });
+  });
+
   it("keeps a sentence that the speaker says twice", () => {
     const texts = getWordTexts([
       createResult("Hello", ["Hello", 200, 600]),
