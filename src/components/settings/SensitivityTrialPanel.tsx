@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import { AppText } from "@/src/components/ui/AppText";
 import { Button } from "@/src/components/ui/Button";
-import { Notice } from "@/src/components/ui/Notice";
+import { ErrorNotice } from "@/src/components/ui/ErrorNotice";
 import type { TrialState } from "@/src/recording/sensitivityTrial";
 
 import { SensitivitySlider } from "./SensitivitySlider";
@@ -55,7 +55,7 @@ export const SensitivityTrialPanel = ({ trial, onStart, onStop }: Props) => {
     case "failed":
       return (
         <>
-          <Notice icon="triangle-exclamation" message={t("trial.failure")} />
+          <ErrorNotice message={t("trial.failure")} />
           {restartButton}
         </>
       );

@@ -14,6 +14,11 @@ import { FailureScreen } from "./FailureScreen";
 
 void SplashScreen.preventAutoHideAsync();
 
+const loadAppFonts = () =>
+  loadFonts({ ...FONT_ASSETS, ...FontAwesome6.font }).catch((error: unknown) => {
+    console.warn("Fonts failed to load; text uses the system font.", error);
+  });
+
 type Props = { services: Services; children: ReactNode };
 
 /** Keeps the splash screen up until fonts and storage are ready. */
@@ -23,11 +28,11 @@ export const DependenciesProvider = ({ services, children }: Props) => {
   const [hasFailed, setHasFailed] = useState(false);
 
   const initializeApp = useCallback(() => {
-    Promise.all([
-      createAppDependencies(services, t),
-      loadFonts({ ...FONT_ASSETS, ...FontAwesome6.font }),
-    ])
-      .then(([createdDependencies]) => setDependencies(createdDependencies))
+    const fontLoading = loadAppFonts();
+    createAppDependencies(services, t)
+      // The failure screen needs the fonts too.
+      .finally(() => fontLoading)
+      .then(setDependencies)
       .catch((error: unknown) => {
         console.warn("App initialization failed.", error);
         setHasFailed(true);

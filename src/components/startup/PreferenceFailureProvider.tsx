@@ -1,29 +1,44 @@
 import { useCallback, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { BottomSheet } from "@/src/components/ui/BottomSheet";
-import { Button } from "@/src/components/ui/Button";
+import { ErrorNotice } from "@/src/components/ui/ErrorNotice";
 import { PreferenceFailureContext } from "@/src/hooks/usePreference";
+import { createThemedStyles, LAYOUT } from "@/src/theme/theme";
 
 type Props = { children: ReactNode };
 
+/** Shows a banner, not a sheet: the failure can come from a sheet, and iOS presents one at a time. */
 export const PreferenceFailureProvider = ({ children }: Props) => {
   const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
   const [isVisible, setIsVisible] = useState(false);
-  const showSheet = useCallback(() => setIsVisible(true), []);
-  const hideSheet = () => setIsVisible(false);
+  const showBanner = useCallback(() => setIsVisible(true), []);
   return (
-    <PreferenceFailureContext value={showSheet}>
+    <PreferenceFailureContext value={showBanner}>
       {children}
-      <BottomSheet
-        isVisible={isVisible}
-        title={t("preferenceFailure.title")}
-        description={t("preferenceFailure.message")}
-        onDismiss={hideSheet}
-        testID="preference-failure-sheet"
-      >
-        <Button variant="neutral" label={t("done")} onPress={hideSheet} />
-      </BottomSheet>
+      {isVisible && (
+        <View style={[styles.banner, { top: insets.top + 8 }]}>
+          <ErrorNotice
+            title={t("preferenceFailure.title")}
+            message={t("preferenceFailure.message")}
+            action={{ label: t("close"), onPress: () => setIsVisible(false) }}
+            testID="preference-failure"
+          />
+        </View>
+      )}
     </PreferenceFailureContext>
   );
 };
+
+const useStyles = createThemedStyles((colors) => ({
+  banner: {
+    position: "absolute",
+    left: LAYOUT.gap,
+    right: LAYOUT.gap,
+    borderRadius: LAYOUT.radius,
+    boxShadow: `0 6px 24px ${colors.scrim}`,
+  },
+}));

@@ -5,6 +5,7 @@ import { AppText } from "@/src/components/ui/AppText";
 import { Button } from "@/src/components/ui/Button";
 import { Icon } from "@/src/components/ui/Icon";
 import { LANGUAGE_TONES } from "@/src/components/ui/languagePresentation";
+import { useAnnouncement } from "@/src/components/ui/useAnnouncement";
 import { useIsCompactHeight } from "@/src/components/ui/useIsCompactHeight";
 import type { Language } from "@/src/domain/language";
 import type { TestTopic, TopicCategory } from "@/src/domain/testTopics";
@@ -23,6 +24,7 @@ export const TopicSuggestion = ({ topic, language, onNextTopic }: Props) => {
   const colors = useColors();
   const isCompact = useIsCompactHeight();
   const tone = LANGUAGE_TONES[language];
+  useAnnouncement(topic[language]);
   return (
     <View style={[styles.tile, { backgroundColor: colors[`${tone}Tint`] }]}>
       <View style={styles.category}>
@@ -33,7 +35,6 @@ export const TopicSuggestion = ({ topic, language, onNextTopic }: Props) => {
       </View>
       <View style={styles.topic}>
         <AppText
-          aria-live="polite"
           accessibilityLanguage={language}
           variant={isCompact ? "title" : "largeTitle"}
           isCentered

@@ -2,7 +2,7 @@ import { useMutation } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "@/src/components/ui/Button";
-import { Notice } from "@/src/components/ui/Notice";
+import { ErrorNotice } from "@/src/components/ui/ErrorNotice";
 import { MAX_TEST_SCORE } from "@/src/domain/testScore";
 import { useDependencies } from "@/src/hooks/useDependencies";
 
@@ -18,7 +18,7 @@ export const ShareScoreButton = ({ score }: Props) => {
   });
   return (
     <>
-      {sharing.isError && <Notice icon="triangle-exclamation" message={t("result.shareFailure")} />}
+      {sharing.isError && <ErrorNotice message={t("result.shareFailure")} />}
       <Button
         icon="arrow-up-from-bracket"
         label={t("result.share")}

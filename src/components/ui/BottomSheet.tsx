@@ -1,7 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from "react-native";
-import Animated, { SlideInDown } from "react-native-reanimated";
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { createThemedStyles, LAYOUT } from "@/src/theme/theme";
@@ -16,6 +15,8 @@ type Props = {
   description?: string;
   /** Fires on a press outside the sheet, a downward drag of its handle, and Android's back button. */
   onDismiss: () => void;
+  /** Fires once the sheet is presented. On Android, a field cannot take the focus earlier. */
+  onShow?: () => void;
   children: ReactNode;
   testID?: string;
 };
@@ -25,6 +26,7 @@ export const BottomSheet = ({
   title,
   description,
   onDismiss,
+  onShow,
   children,
   testID,
 }: Props) => {
@@ -35,10 +37,13 @@ export const BottomSheet = ({
   return (
     <Modal
       visible={isVisible}
+      // A layout animation of the sheet would miss the keyboard, which can open during it.
+      animationType="fade"
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       onRequestClose={onDismiss}
+      onShow={onShow}
     >
       <KeyboardAvoidingView
         behavior="padding"
@@ -50,12 +55,7 @@ export const BottomSheet = ({
           onPress={onDismiss}
           style={StyleSheet.absoluteFill}
         />
-        <Animated.View
-          entering={SlideInDown.duration(220)}
-          onAccessibilityEscape={onDismiss}
-          style={styles.sheet}
-          testID={testID}
-        >
+        <View onAccessibilityEscape={onDismiss} style={styles.sheet} testID={testID}>
           <SheetHandle onDragDown={onDismiss} />
           <ScrollView
             alwaysBounceVertical={false}
@@ -72,7 +72,7 @@ export const BottomSheet = ({
             )}
             {children}
           </ScrollView>
-        </Animated.View>
+        </View>
       </KeyboardAvoidingView>
     </Modal>
   );

@@ -2,14 +2,13 @@ import { useTranslation } from "react-i18next";
 
 import { BottomSheet } from "./BottomSheet";
 import { Button } from "./Button";
-import { Notice } from "./Notice";
+import { ErrorNotice } from "./ErrorNotice";
 
 type Props = {
   isVisible: boolean;
   title: string;
   description: string;
   confirmLabel: string;
-  cancelLabel?: string;
   isBusy?: boolean;
   /** Shown when the confirmed action has failed. */
   errorMessage?: string;
@@ -19,7 +18,6 @@ type Props = {
 
 export const ConfirmSheet = ({
   confirmLabel,
-  cancelLabel,
   isBusy,
   errorMessage,
   onConfirm,
@@ -29,7 +27,7 @@ export const ConfirmSheet = ({
   const { t } = useTranslation();
   return (
     <BottomSheet {...sheetProps} onDismiss={onCancel} testID="confirm-sheet">
-      {errorMessage !== undefined && <Notice icon="triangle-exclamation" message={errorMessage} />}
+      {errorMessage !== undefined && <ErrorNotice message={errorMessage} />}
       <Button
         label={confirmLabel}
         isBusy={isBusy}
@@ -38,7 +36,7 @@ export const ConfirmSheet = ({
       />
       <Button
         variant="neutral"
-        label={cancelLabel ?? t("cancel")}
+        label={t("cancel")}
         onPress={onCancel}
         testID="confirm-sheet-cancel"
       />

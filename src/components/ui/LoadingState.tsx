@@ -8,7 +8,8 @@ export const LoadingState = () => {
   const colors = useColors();
   return (
     <ActivityIndicator
-      aria-label={t("loading")}
+      accessible
+      accessibilityLabel={t("loading")}
       size="large"
       color={colors.accent}
       style={styles.indicator}

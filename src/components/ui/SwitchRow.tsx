@@ -1,4 +1,4 @@
-import { Switch } from "react-native";
+import { StyleSheet, Switch } from "react-native";
 
 import { useColors } from "@/src/theme/theme";
 
@@ -28,16 +28,23 @@ export const SwitchRow = ({
       description={description}
       trailing={
         <Switch
-          aria-label={title}
+          // Switch does not pass `aria-label` on to the native view.
+          accessibilityLabel={title}
           value={value}
           onValueChange={onValueChange}
           disabled={isDisabled}
           trackColor={{ false: colors.track, true: colors.accentSolid }}
           ios_backgroundColor={colors.track}
           thumbColor={colors.onSolid}
+          style={styles.switch}
           testID={testID}
         />
       }
     />
   );
 };
+
+const styles = StyleSheet.create({
+  // The default on iOS is "flex-start".
+  switch: { alignSelf: "center" },
+});

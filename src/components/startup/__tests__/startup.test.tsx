@@ -1,10 +1,23 @@
 import { fireEvent, screen } from "@testing-library/react-native";
+import { loadAsync as loadFonts } from "expo-font";
 
 import { insertSampleSession } from "@/dev/samples/insertSampleSession";
 import { pressButton, renderApp } from "@/dev/testing/renderApp";
 import { createTestServices } from "@/dev/testing/testServices";
 
+jest.mock("expo-font", () => ({ ...jest.requireActual("expo-font"), loadAsync: jest.fn() }));
+
+beforeEach(() => loadFonts.mockImplementation(jest.requireActual("expo-font").loadAsync));
 afterEach(() => jest.restoreAllMocks());
+
+it("opens Home when the fonts fail to load", async () => {
+  jest.spyOn(console, "warn").mockImplementation(() => {});
+  loadFonts.mockRejectedValueOnce(new Error("ENOSPC"));
+
+  await renderApp(createTestServices());
+
+  expect(screen.getByTestId("home-screen")).toBeOnTheScreen();
+});
 
 describe("a database that does not open", () => {
   const renderWithFailingDatabase = async () => {

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from "@testing-library/react-native";
+import { AccessibilityInfo } from "react-native";
 
 import { flushUpdates, pressButton, renderApp } from "@/dev/testing/renderApp";
 import { createTestServices } from "@/dev/testing/testServices";
@@ -26,6 +27,16 @@ describe("TestIntroScreen", () => {
     await pressButton("Another topic");
 
     expect(screen.getByText("Sell me the object closest to your left hand.")).toBeOnTheScreen();
+  });
+
+  it("announces the new topic to a screen reader", async () => {
+    await renderTestIntro();
+
+    await pressButton("Another topic");
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      "Sell me the object closest to your left hand.",
+    );
   });
 
   it("keeps the topic on screen during the test", async () => {
