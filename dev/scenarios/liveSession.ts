@@ -1,6 +1,7 @@
 import { createFakeAudio, type FakeAudioPart } from "@/dev/fakes/fakeHesitationModel";
 import { storePreferences, type FakeServices } from "@/dev/fakes/fakeServices";
 import type { Route } from "@/src/components/navigation/routes";
+import type { Language } from "@/src/domain/language";
 
 import type { ActContext, Scenario, Scenarios } from "./scenario";
 
@@ -10,6 +11,10 @@ const TOPICS = {
   en: "Tell me about a time you changed your mind at work.",
   fr: "Racontez une fois où vous avez changé d’avis au travail.",
 };
+
+const getTestRoutes = (language: Language): Route[] => [
+  { name: "LiveSession", params: { isTest: true, topic: TOPICS[language] } },
+];
 
 /** 48 s with three hesitations, two of them recent enough to be on the level meter. */
 const TALK: FakeAudioPart[] = [
@@ -29,6 +34,9 @@ const rejectCall = () => Promise.reject(new Error("Injected failure."));
 const storeUsage = (services: FakeServices, listenedMs: number) =>
   storePreferences(services, { usageWeek: { weekStart: "2027-01-04", listenedMs } });
 
+const enableLiveCoach = (services: FakeServices) =>
+  storePreferences(services, { liveCoachEnabled: true, aiConsentAt: services.clock.now() });
+
 /** Repeats `parts` until the capture stops, because a session without buffers pauses itself. */
 const loopAudio = ({ microphone }: FakeServices, ...parts: FakeAudioPart[]) => {
   const interval = setInterval(() => {
@@ -43,6 +51,11 @@ const emitTalk = async ({ services, emitAudio, waitForElement }: ActContext) => 
   await emitAudio(createFakeAudio(...TALK));
   loopAudio(services, ["silence", 1]);
   await waitForElement("mascot-idle");
+};
+
+const emitTalkUntilTip = async (context: ActContext) => {
+  await emitTalk(context);
+  await context.waitForElement("live-coach-tip");
 };
 
 type Steps = { beforeLaunch?: (services: FakeServices) => unknown; act: Scenario["act"] };
@@ -92,14 +105,7 @@ export const liveSessionScenarios: Scenarios = {
       await context.waitForElement("mascot-wince");
     },
   }),
-  "live-coach-line": createScenario({
-    beforeLaunch: (services) =>
-      storePreferences(services, { liveCoachEnabled: true, aiConsentAt: services.clock.now() }),
-    async act(context) {
-      await emitTalk(context);
-      await context.waitForElement("live-coach-tip");
-    },
-  }),
+  "live-coach-line": createScenario({ beforeLaunch: enableLiveCoach, act: emitTalkUntilTip }),
   "live-too-quiet": createScenario({
     beforeLaunch: (services) => storePreferences(services, { feedback: "vibrate" }),
     async act(context) {
@@ -112,10 +118,15 @@ export const liveSessionScenarios: Scenarios = {
     act: emitTalk,
   }),
   "live-test": {
-    arrange: async ({ language }) => [
-      { name: "LiveSession", params: { isTest: true, topic: TOPICS[language] } },
-    ],
+    arrange: async ({ language }) => getTestRoutes(language),
     act: emitTalk,
+  },
+  "live-test-with-coach": {
+    async arrange({ services, language }) {
+      await enableLiveCoach(services);
+      return getTestRoutes(language);
+    },
+    act: emitTalkUntilTip,
   },
   "live-paused": createNoticeScenario(({ press }) => press("live-pause")),
   "live-interrupted": createNoticeScenario(({ services }) => services.system.setForeground(false)),

@@ -10,7 +10,9 @@ import { useRecorderState } from "@/src/hooks/useRecorderState";
 import { selectWholeSecondsMs } from "@/src/recording/recorderState";
 import { LAYOUT, LIVE_COLORS } from "@/src/theme/theme";
 
-const HesitationRate = () => {
+type RateProps = { isStarting: boolean; isCentered: boolean };
+
+const HesitationRate = ({ isStarting, isCentered }: RateProps) => {
   const { t } = useTranslation("liveSession");
   const { formatDecimal } = useFormatters();
   const rate = useRecorderState((state) =>
@@ -19,14 +21,16 @@ const HesitationRate = () => {
       durationMs: selectWholeSecondsMs(state),
     }),
   );
+  const placeholder = t(isStarting ? "starting" : "ratePending");
   return (
     <AppText
+      isCentered={isCentered}
       isTabular={rate !== null}
       maxFontSizeMultiplier={1.4}
       style={styles.rate}
       testID="live-rate"
     >
-      {rate === null ? t("ratePending") : t("rate", { rate: formatDecimal(rate) })}
+      {rate === null ? placeholder : t("rate", { rate: formatDecimal(rate) })}
     </AppText>
   );
 };
@@ -35,10 +39,15 @@ const MASCOT_SIZES = { large: 148, medium: 96, small: 56 };
 
 export type CounterSize = keyof typeof MASCOT_SIZES;
 
-type Props = { pose: MascotPose; size: CounterSize };
+type Props = {
+  pose: MascotPose;
+  size: CounterSize;
+  /** Dims the count, so that nobody starts talking before the microphone is open. */
+  isStarting: boolean;
+};
 
 /** "large" stacks its parts, "medium" has the mascot beside the count, and "small" is one row. */
-export const HesitationCounter = ({ pose, size }: Props) => {
+export const HesitationCounter = ({ pose, size, isStarting }: Props) => {
   const { t } = useTranslation("liveSession");
   const count = useRecorderState((state) => state.hesitationCount);
   return (
@@ -49,7 +58,7 @@ export const HesitationCounter = ({ pose, size }: Props) => {
           variant={size === "small" ? "figure" : "counter"}
           color="onSolid"
           isTabular
-          style={size === "medium" && styles.mediumCount}
+          style={[size === "medium" && styles.mediumCount, isStarting && styles.dimmedCount]}
           testID="live-count"
         >
           {count}
@@ -59,7 +68,7 @@ export const HesitationCounter = ({ pose, size }: Props) => {
         <AppText weight="semibold" color="onSolid" maxFontSizeMultiplier={1.2} style={styles.unit}>
           {t("hesitationUnit", { count })}
         </AppText>
-        <HesitationRate />
+        <HesitationRate isStarting={isStarting} isCentered={size !== "small"} />
       </View>
     </View>
   );
@@ -71,6 +80,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: LAYOUT.gap },
   inlineLabels: { flexShrink: 1 },
   mediumCount: { fontSize: 96, lineHeight: 102 },
+  dimmedCount: { opacity: 0.45 },
   unit: { fontSize: 22, lineHeight: 28 },
   rate: { fontSize: 18, lineHeight: 26, color: LIVE_COLORS.secondaryText },
 });

@@ -7,6 +7,7 @@ import { LiveCoachCard } from "@/src/components/coaching/LiveCoachCard";
 import type { ScreenProps } from "@/src/components/navigation/routes";
 import { Mascot } from "@/src/components/ui/Mascot";
 import { Screen } from "@/src/components/ui/Screen";
+import { useIsCompactHeight } from "@/src/components/ui/useIsCompactHeight";
 import { useDependencies } from "@/src/hooks/useDependencies";
 import { usePreference } from "@/src/hooks/usePreference";
 import { useRecorderState } from "@/src/hooks/useRecorderState";
@@ -34,12 +35,13 @@ export const LiveSessionScreen = ({ navigation, route }: ScreenProps<"LiveSessio
   const [isLeaveRequested, setIsLeaveRequested] = useState(false);
 
   const { status } = phase;
+  const isStarting = status === "starting";
   const notice = getPhaseNotice(phase);
   const hasNotice = notice !== null;
   const buttonCount = notice?.offersSettings ? 2 : 1;
   const cardCount = Number(topic !== undefined) + Number(isLiveCoachEnabled);
   const counterSize = useCounterSize({ hasNotice, rowCount: hasNotice ? buttonCount : cardCount });
-  const isCompact = counterSize !== "large";
+  const isCompact = useIsCompactHeight();
 
   const closeScreen = useCallback(() => navigation.popTo("Home"), [navigation]);
 
@@ -78,7 +80,11 @@ export const LiveSessionScreen = ({ navigation, route }: ScreenProps<"LiveSessio
           <Mascot pose="paused" size={counterSize === "small" ? 80 : 148} />
         </View>
       ) : (
-        <HesitationCounter pose={hasNotice ? "paused" : "idle"} size={counterSize} />
+        <HesitationCounter
+          pose={hasNotice || isStarting ? "paused" : "idle"}
+          size={counterSize}
+          isStarting={isStarting}
+        />
       )}
       {notice ? (
         <PhaseNotice notice={notice} onRetryStart={retryStart} onShowResult={showResult} />

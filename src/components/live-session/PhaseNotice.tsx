@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/src/components/ui/AppText";
 import { Button } from "@/src/components/ui/Button";
 import { Card } from "@/src/components/ui/Card";
+import { useAnnouncement } from "@/src/components/ui/useAnnouncement";
 import { useDependencies } from "@/src/hooks/useDependencies";
 import type { RecorderPhase } from "@/src/recording/recorderState";
 import { LAYOUT } from "@/src/theme/theme";
@@ -46,6 +47,9 @@ export const PhaseNotice = ({ notice, onRetryStart, onShowResult }: Props) => {
   const { t } = useTranslation(["liveSession", "common"]);
   const { recorder, services } = useDependencies();
   const { textKey, action, offersSettings } = notice;
+  const title = t(`${textKey}.title`);
+  const message = t(`${textKey}.message`);
+  useAnnouncement(`${title}. ${message}`);
   const actionHandlers = {
     resume: recorder.resume,
     retrySave: recorder.retrySave,
@@ -55,12 +59,12 @@ export const PhaseNotice = ({ notice, onRetryStart, onShowResult }: Props) => {
 
   return (
     <Card style={styles.card} testID="live-notice">
-      <View accessible role="alert" aria-live="polite" style={styles.text}>
+      <View accessible role="alert" style={styles.text}>
         <AppText variant="heading" isCentered>
-          {t(`${textKey}.title`)}
+          {title}
         </AppText>
         <AppText variant="callout" color="secondaryText" isCentered>
-          {t(`${textKey}.message`)}
+          {message}
         </AppText>
       </View>
       {offersSettings && (

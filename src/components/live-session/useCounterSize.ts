@@ -1,12 +1,14 @@
-import { useWindowDimensions } from "react-native";
+import { useEffectiveHeight } from "@/src/components/ui/useIsCompactHeight";
 
 import type { CounterSize } from "./HesitationCounter";
 
 // Window heights that fit each counter with the header and controls, at the default text size.
 const LARGE_COUNTER_MIN_HEIGHT = 735;
-const MEDIUM_COUNTER_MIN_HEIGHT = 540;
+const MEDIUM_COUNTER_MIN_HEIGHT = 440;
 
 const ROW_HEIGHT = 100;
+/** How much more height a notice's text takes than the level meter that it replaces. */
+const NOTICE_EXTRA_HEIGHT = 100;
 
 type Content = {
   hasNotice: boolean;
@@ -16,11 +18,13 @@ type Content = {
 
 /** Returns the largest counter that leaves room for the content below it. */
 export const useCounterSize = ({ hasNotice, rowCount }: Content): CounterSize => {
-  const { height, fontScale } = useWindowDimensions();
-  const availableHeight = height / fontScale - rowCount * ROW_HEIGHT;
+  const availableHeight = useEffectiveHeight() - rowCount * ROW_HEIGHT;
   if (availableHeight >= LARGE_COUNTER_MIN_HEIGHT) {
     return "large";
   }
-  // While listening, the count must stay legible from a metre away.
-  return hasNotice && availableHeight < MEDIUM_COUNTER_MIN_HEIGHT ? "small" : "medium";
+  if (availableHeight >= MEDIUM_COUNTER_MIN_HEIGHT + (hasNotice ? NOTICE_EXTRA_HEIGHT : 0)) {
+    return "medium";
+  }
+  // While listening, the count stays legible from a metre away unless that would hide a card.
+  return hasNotice || rowCount > 1 ? "small" : "medium";
 };

@@ -12,9 +12,10 @@ export const liveSession = {
   hesitationUnit_other: "hesitations",
   rate: "{{rate}} per minute",
   ratePending: "Rate shows after 10\u00A0s",
+  starting: "One moment…",
   levelMeter: "Microphone level",
   tooQuiet: "Too quiet. Come a bit closer.",
-  lowQuota: "{{time}} of free time left",
+  lowQuota: "{{time}} of free listening left",
   topic: "Your topic",
   pause: "Pause",
   stop: "Stop",
@@ -54,9 +55,9 @@ export const liveSession = {
       message: "Try again. If it keeps happening, restart or update Uhno. Your sessions are safe.",
     },
     storage: {
-      title: "No room to record",
+      title: "Storage is full or unavailable",
       message:
-        "Free up storage on your phone or delete old sessions. A minute takes about 2\u00A0MB.",
+        "Free up space on your phone or delete old sessions. A minute takes about 2\u00A0MB.",
     },
   },
   saveFailed: {
@@ -73,7 +74,7 @@ export const liveSession = {
       message: "Your take is saved. You can start another right away.",
     },
     "storage-failure": {
-      title: "Your phone ran out of storage",
+      title: "Storage is full or unavailable",
       message: "Your take is saved up to here. Free up some space before the next one.",
     },
     "microphone-failure": {

@@ -53,8 +53,7 @@ export const test = {
         "A score takes at least {{seconds}} seconds of talking. Bring the phone closer and keep going.",
     },
     failures: {
-      "storage-failure":
-        "Your phone ran out of storage before the minute was up. Free some up, then try again.",
+      "storage-failure": "Storage is full or unavailable. Free up some space, then try again.",
       "microphone-failure":
         "The microphone stopped before the minute was up. Check that no other app is using it.",
       "model-failure":

@@ -15,6 +15,7 @@ export const liveSession: Translation<typeof english> = {
   hesitationUnit_other: "hésitations",
   rate: "{{rate}} par minute",
   ratePending: "Taux affiché après 10\u00A0s",
+  starting: "Un instant…",
   levelMeter: "Niveau du micro",
   tooQuiet: "Parlez plus fort ou plus près.",
   lowQuota: "Encore {{time}} d’écoute gratuite",
@@ -61,7 +62,7 @@ export const liveSession: Translation<typeof english> = {
         "Si cela se répète, relancez Uhno ou mettez l’app à jour. Vos séances sont intactes.",
     },
     storage: {
-      title: "Plus de place pour enregistrer",
+      title: "Stockage plein ou inaccessible",
       message:
         "Libérez de l’espace ou supprimez d’anciennes séances. Une minute occupe environ 2\u00A0Mo.",
     },
@@ -80,7 +81,7 @@ export const liveSession: Translation<typeof english> = {
       message: "Votre prise est enregistrée. Vous pouvez en lancer une autre tout de suite.",
     },
     "storage-failure": {
-      title: "Votre téléphone est plein",
+      title: "Stockage plein ou inaccessible",
       message: "Votre prise est enregistrée jusqu’ici. Libérez de l’espace avant la suivante.",
     },
     "microphone-failure": {

@@ -58,7 +58,7 @@ export const test: Translation<typeof english> = {
     },
     failures: {
       "storage-failure":
-        "Le stockage s’est rempli avant la fin de la minute. Libérez de l’espace, puis recommencez.",
+        "Le stockage est plein ou inaccessible. Libérez de l’espace, puis recommencez.",
       "microphone-failure":
         "Le micro s’est coupé avant la fin de la minute. Vérifiez qu’aucune autre app ne l’utilise.",
       "model-failure":

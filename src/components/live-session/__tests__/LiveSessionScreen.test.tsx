@@ -1,11 +1,12 @@
-import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { act, fireEvent, render, renderHook, screen } from "@testing-library/react-native";
 import { Profiler } from "react";
-import { BackHandler } from "react-native";
+import { AccessibilityInfo, BackHandler, Dimensions } from "react-native";
 
 import { createFakeAudio } from "@/dev/fakes/fakeHesitationModel";
 import { emitAudio, flushUpdates, pressButton, renderApp } from "@/dev/testing/renderApp";
 import { createTestServices } from "@/dev/testing/testServices";
 import { App } from "@/src/App";
+import { useCounterSize } from "@/src/components/live-session/useCounterSize";
 
 let services;
 let backHandlers;
@@ -38,6 +39,59 @@ beforeEach(() => {
 });
 
 afterEach(() => jest.useRealTimers());
+
+it("asks the speaker to wait while the model loads", async () => {
+  services.hesitationModel.load = () => new Promise(() => {});
+
+  await renderLiveSession();
+
+  expect(screen.getByText("One moment…")).toBeOnTheScreen();
+});
+
+describe("a screen reader", () => {
+  beforeEach(() => AccessibilityInfo.announceForAccessibility.mockClear());
+
+  it("gets no announcement while the microphone is open", async () => {
+    await renderLiveSession();
+
+    await emitParts(["hesitation", 200], ["silence", 6500]);
+
+    expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalled();
+  });
+
+  it("is told of an interruption", async () => {
+    await renderLiveSession();
+
+    await act(() => jest.advanceTimersByTimeAsync(1200));
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      "Listening was interrupted. Everything you said is kept.",
+    );
+  });
+});
+
+describe("the counter", () => {
+  const defaultWindow = Dimensions.get("window");
+  afterEach(() => act(() => Dimensions.set({ window: defaultWindow })));
+
+  it.each([
+    { height: 844, fontScale: 1, cardCount: 1, size: "large" },
+    { height: 667, fontScale: 0.82, cardCount: 0, size: "medium" },
+    { height: 844, fontScale: 2, cardCount: 1, size: "medium" },
+    { height: 568, fontScale: 1, cardCount: 2, size: "small" },
+  ])(
+    "is $size at height $height and font scale $fontScale with $cardCount cards",
+    ({ height, fontScale, cardCount, size }) => {
+      Dimensions.set({ window: { ...defaultWindow, height, fontScale } });
+
+      const { result } = renderHook(() =>
+        useCounterSize({ hasNotice: false, rowCount: cardCount }),
+      );
+
+      expect(result.current).toBe(size);
+    },
+  );
+});
 
 describe("while listening", () => {
   it("shows the language, elapsed time, count and rate", async () => {
@@ -82,7 +136,7 @@ describe("while listening", () => {
 
     await emitParts(["speech", 3000]);
 
-    expect(screen.getByText("0:42 of free time left")).toBeOnTheScreen();
+    expect(screen.getByText("0:42 of free listening left")).toBeOnTheScreen();
   });
 
   it("switches from the beep to a vibration", async () => {
@@ -292,7 +346,7 @@ describe("failures", () => {
     await emitParts(["speech", 2000]);
     services.audioFileStore.capacityBytes = 0;
     await emitParts(["speech", 500]);
-    expect(screen.getByText("Your phone ran out of storage")).toBeOnTheScreen();
+    expect(screen.getByText("Storage is full or unavailable")).toBeOnTheScreen();
 
     await pressButton("See how it went");
 

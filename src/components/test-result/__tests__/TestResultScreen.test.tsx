@@ -110,7 +110,7 @@ describe("unscored test", () => {
   it("names the failure that ended it", async () => {
     await renderResult({ durationMs: 12_000, endReason: "storage-failure" });
 
-    expect(screen.getByText(/ran out of storage/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Storage is full or unavailable/)).toBeOnTheScreen();
   });
 
   it("has nothing to share", async () => {
