@@ -2,6 +2,7 @@ import { QueryClient } from "@tanstack/react-query";
 import type { TFunction } from "i18next";
 
 import { createAnalysisRunner } from "@/src/coaching/analysisRunner";
+import { invalidateAnalysisQuery } from "@/src/hooks/analysisQueries";
 import { invalidateSessionQueries } from "@/src/hooks/sessionQueries";
 import { createFormatters } from "@/src/i18n/formatters";
 import { createQuotaTracker } from "@/src/recording/quotaTracker";
@@ -21,6 +22,10 @@ const createQueryClient = () =>
       mutations: { networkMode: "always", gcTime: 0 },
     },
   });
+
+/** On a full disk the app must still open, so that the user can delete sessions. */
+const logRepairFailure = (error: unknown) =>
+  console.warn("A storage repair failed and runs again at the next launch.", error);
 
 /** Opens storage, repairs what a killed process left unfinished, and builds the app's singletons. */
 export const createAppDependencies = async (services: Services, t: TFunction<"common">) => {
@@ -44,21 +49,22 @@ export const createAppDependencies = async (services: Services, t: TFunction<"co
     transcriptionQueue,
     onSessionChange,
   });
-  const analysisRunner = createAnalysisRunner({ services, sql, preferences, onSessionChange });
+  const analysisRunner = createAnalysisRunner({
+    services,
+    sql,
+    preferences,
+    onAnalysisChange: (sessionId) => void invalidateAnalysisQuery(queryClient, sessionId),
+  });
   const formatters = createFormatters({
     language: services.system.getInterfaceLanguage(),
     clock,
     t,
   });
 
-  try {
-    await recoverUnfinishedSessions({ services, sql });
-    await sessionRepository.removeOrphanAudioFiles();
-    await analysisRunner.failPendingAnalyses();
-  } catch (error) {
-    // On a full disk the app must still open, so that the user can delete sessions.
-    console.warn("Launch repair failed and runs again at the next launch.", error);
-  }
+  // Deletions come first, since they free the space that the other repairs need.
+  await sessionRepository.completePendingDeletions().catch(logRepairFailure);
+  await recoverUnfinishedSessions({ services, sql }).catch(logRepairFailure);
+  await analysisRunner.failPendingAnalyses().catch(logRepairFailure);
 
   return {
     services,

@@ -29,14 +29,14 @@ type Dependencies = {
   services: Pick<Services, "aiCoach" | "clock">;
   sql: SqlClient;
   preferences: PreferenceStore;
-  onSessionChange: (sessionId: string) => void;
+  onAnalysisChange: (sessionId: string) => void;
 };
 
 export const createAnalysisRunner = ({
   services: { aiCoach, clock },
   sql,
   preferences,
-  onSessionChange,
+  onAnalysisChange,
 }: Dependencies): AnalysisRunner => {
   const aiClient = createAiClient({ aiCoach, preferences });
   const repository = createAnalysisRepository({ sql });
@@ -73,7 +73,7 @@ export const createAnalysisRunner = ({
         const createdAt = clock.now();
         if (!(await repository.saveAnalysis(sessionId, { status: "pending" }, createdAt)))
           return null;
-        onSessionChange(sessionId);
+        onAnalysisChange(sessionId);
 
         const analysis = await requestAnalysis(input);
         const isSaved = await repository.saveAnalysis(sessionId, analysis, createdAt);
@@ -84,7 +84,7 @@ export const createAnalysisRunner = ({
         return null;
       } finally {
         runningSessionIds.delete(sessionId);
-        onSessionChange(sessionId);
+        onAnalysisChange(sessionId);
       }
     },
 

@@ -25,6 +25,13 @@ export const MIGRATIONS: readonly string[] = [
   );
   CREATE INDEX sessions_by_date ON sessions (created_at);
   CREATE INDEX sessions_by_settings ON sessions (language, sensitivity, created_at);
+  CREATE INDEX scored_sessions ON sessions (language, sensitivity, test_score)
+    WHERE test_score IS NOT NULL;
+  CREATE INDEX unfinished_sessions ON sessions (id) WHERE end_reason IS NULL;
+
+  CREATE TABLE pending_deletions (audio_path TEXT NOT NULL);
+  CREATE TRIGGER record_pending_deletion AFTER DELETE ON sessions
+    BEGIN INSERT INTO pending_deletions VALUES (OLD.audio_path); END;
 
   CREATE TABLE hesitations (
     id TEXT PRIMARY KEY,
@@ -59,6 +66,7 @@ export const MIGRATIONS: readonly string[] = [
     words_json TEXT NOT NULL DEFAULT '[]', -- [{text, startMs, endMs}] in session time
     PRIMARY KEY (session_id, start_ms)
   );
+  CREATE INDEX queued_segments ON transcript_segments (session_id) WHERE status = 'queued';
 
   CREATE TABLE cautious_phrases (
     id TEXT PRIMARY KEY,
@@ -76,6 +84,7 @@ export const MIGRATIONS: readonly string[] = [
     pairs_json TEXT NOT NULL DEFAULT '[]', -- [{original, improved}]
     error_text TEXT
   );
+  CREATE INDEX pending_analyses ON ai_analyses (status) WHERE status = 'pending';
 
   CREATE TABLE coach_tips (
     id TEXT PRIMARY KEY,

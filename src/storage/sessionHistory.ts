@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { MAX_DURATION_TO_SPEECH_RATIO } from "@/src/domain/comparability";
 import type { Language } from "@/src/domain/language";
 import { computeHesitationRate, MIN_RATED_DURATION_MS } from "@/src/domain/rate";
 import type { Session } from "@/src/domain/session";
@@ -20,15 +21,18 @@ export type SessionComparison = {
 
 /** `rowid` keeps sessions with equal timestamps in insertion order. */
 export const NEWEST_FIRST = "ORDER BY created_at DESC, rowid DESC";
+const LOWEST_RATE_FIRST = "ORDER BY CAST(hesitation_count AS REAL) / duration_ms";
 
-const IS_RATED = `duration_ms >= ${MIN_RATED_DURATION_MS} AND speech_start_ms IS NOT NULL`;
+/** `hasEnoughSpeechToCompare` in SQL. */
+const HAS_ENOUGH_SPEECH = `speech_end_ms - speech_start_ms >= ${MIN_RATED_DURATION_MS}
+  AND duration_ms <= speech_duration_ms * ${MAX_DURATION_TO_SPEECH_RATIO}`;
 const HAS_SETTINGS = "language = ? AND sensitivity = ?";
 const IS_EARLIER = "(created_at, rowid) < (SELECT created_at, rowid FROM sessions WHERE id = ?)";
 
 const readMaxTestScore = async (sql: SqlReader, condition: string, parameters: SqlValue[]) => {
   const [{ score }] = await sql.query(
     z.object({ score: z.number().nullable() }),
-    `SELECT MAX(test_score) AS score FROM sessions WHERE ${condition}`,
+    `SELECT MAX(test_score) AS score FROM sessions WHERE test_score IS NOT NULL AND ${condition}`,
     parameters,
   );
   return score;
@@ -45,23 +49,24 @@ export const readSessionComparison = async (
 ): Promise<SessionComparison> => {
   const condition = `${HAS_SETTINGS} AND ${IS_EARLIER}`;
   const parameters = [language, sensitivity, id];
-  const readFirstRated = async (order: string) =>
-    (await readSessions(sql, `AND ${condition} AND ${IS_RATED} ${order} LIMIT 1`, parameters)).at(
-      0,
-    );
+  const readFirstSession = async (order: string): Promise<Session | null> => {
+    const clauses = `AND ${condition} AND ${HAS_ENOUGH_SPEECH} ${order} LIMIT 1`;
+    const [session] = await readSessions(sql, clauses, parameters);
+    return session ?? null;
+  };
 
-  const previous = await readFirstRated(NEWEST_FIRST);
-  const best = await readFirstRated("ORDER BY CAST(hesitation_count AS REAL) / duration_ms");
+  const previous = await readFirstSession(NEWEST_FIRST);
+  const best = await readFirstSession(LOWEST_RATE_FIRST);
   return {
-    previous: previous ?? null,
-    bestEarlierRate: best ? computeHesitationRate(best) : null,
+    previous,
+    bestEarlierRate: best && computeHesitationRate(best),
     bestEarlierTestScore: await readMaxTestScore(sql, condition, parameters),
   };
 };
 
 /**
- * Reads the latest rated session in `language` and the comparable ones before it, at most
- * `limit` in all, oldest first.
+ * Reads the latest session in `language` that has enough speech, and the comparable ones before
+ * it: at most `limit` in all, oldest first.
  */
 export const readTrendSessions = async (
   sql: SqlReader,
@@ -72,7 +77,7 @@ export const readTrendSessions = async (
   // sorting every session of the language.
   const [latest] = await readSessions(
     sql,
-    `AND +language = ? AND ${IS_RATED} ${NEWEST_FIRST} LIMIT 1`,
+    `AND +language = ? AND ${HAS_ENOUGH_SPEECH} ${NEWEST_FIRST} LIMIT 1`,
     [language],
   );
   if (!latest) {
@@ -80,7 +85,7 @@ export const readTrendSessions = async (
   }
   const sessions = await readSessions(
     sql,
-    `AND ${HAS_SETTINGS} AND ${IS_RATED} ${NEWEST_FIRST} LIMIT ?`,
+    `AND ${HAS_SETTINGS} AND ${HAS_ENOUGH_SPEECH} ${NEWEST_FIRST} LIMIT ?`,
     [language, latest.sensitivity, limit],
   );
   return sessions.reverse();

@@ -5,6 +5,7 @@ import type { Session, SessionDetail } from "@/src/domain/session";
 import { normalizeTitle, validateTitle } from "@/src/domain/sessionTitle";
 import type { AudioFileStore } from "@/src/services/audio-file-store/audioFileStore";
 
+import { createSessionDeletion } from "./sessionDeletion";
 import {
   NEWEST_FIRST,
   readBestTestScore,
@@ -44,22 +45,8 @@ export const createSessionRepository = ({ sql, audioFileStore }: Dependencies) =
       return session ? { ...session, ...(await readRecords(transaction)) } : null;
     });
 
-  /** Removes every audio file that no session row names, which completes an interrupted deletion. */
-  const removeOrphanAudioFiles = async (): Promise<void> => {
-    // Files are listed first: a recording that starts meanwhile is then not in the list.
-    const paths = await audioFileStore.listPaths();
-    const rows = await sql.query(
-      z.object({ audioPath: z.string() }),
-      "SELECT audio_path AS audioPath FROM sessions",
-    );
-    const referencedPaths = new Set(rows.map(({ audioPath }) => audioPath));
-    for (const path of paths.filter((candidate) => !referencedPaths.has(candidate))) {
-      await audioFileStore.remove(path);
-    }
-  };
-
   return {
-    removeOrphanAudioFiles,
+    ...createSessionDeletion({ sql, audioFileStore }),
 
     /** Newest first. */
     listSessions: ({ offset, limit }: { offset: number; limit: number }): Promise<Session[]> =>
@@ -101,23 +88,6 @@ export const createSessionRepository = ({ sql, audioFileStore }: Dependencies) =
         normalizeTitle(title),
         sessionId,
       ]);
-    },
-
-    /**
-     * The DELETE cascades to every child row and is the commit point: after a kill,
-     * `removeOrphanAudioFiles` removes the file at the next launch. Safe to retry.
-     */
-    deleteSession: async ({ id, audioPath }: Pick<Session, "id" | "audioPath">): Promise<void> => {
-      await sql.run("DELETE FROM sessions WHERE id = ?", [id]);
-      await audioFileStore.remove(audioPath);
-      await sql.truncateWriteAheadLog();
-    },
-
-    /** Also deletes sessions that await recovery, so it must not run during a recording. */
-    deleteAllSessions: async (): Promise<void> => {
-      await sql.run("DELETE FROM sessions");
-      await removeOrphanAudioFiles();
-      await sql.truncateWriteAheadLog();
     },
   };
 };

@@ -1,3 +1,4 @@
+import pLimit from "p-limit";
 import { z } from "zod";
 
 import type { Database, DatabaseConnection, SqlValue } from "@/src/services/database/database";
@@ -39,18 +40,13 @@ const createSqlClient = (connection: DatabaseConnection): SqlClient => {
     run: (sql, parameters = []) => connection.runAsync(sql, parameters),
   };
 
-  let lastOperation: Promise<unknown> = Promise.resolve();
-  const enqueueOperation = <Result>(operation: () => Promise<Result>): Promise<Result> => {
-    const result = lastOperation.then(operation);
-    lastOperation = result.catch(() => undefined);
-    return result;
-  };
+  const runSerially = pLimit(1);
 
   return {
-    query: (...args) => enqueueOperation(() => executor.query(...args)),
-    run: (...args) => enqueueOperation(() => executor.run(...args)),
+    query: (...args) => runSerially(() => executor.query(...args)),
+    run: (...args) => runSerially(() => executor.run(...args)),
     runTransaction: (task) =>
-      enqueueOperation(async () => {
+      runSerially(async () => {
         await connection.execAsync("BEGIN");
         try {
           const result = await task(executor);
@@ -63,7 +59,7 @@ const createSqlClient = (connection: DatabaseConnection): SqlClient => {
         }
       }),
     truncateWriteAheadLog: () =>
-      enqueueOperation(() => connection.execAsync("PRAGMA wal_checkpoint(TRUNCATE)")),
+      runSerially(() => connection.execAsync("PRAGMA wal_checkpoint(TRUNCATE)")),
   };
 };
 

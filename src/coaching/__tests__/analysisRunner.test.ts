@@ -21,7 +21,7 @@ const createRunner = async (values: Partial<Preferences> = {}) => {
   await insertSampleSession(services, { id: "second", durationMs: 1000 });
   const sql = await openSqlClient(services.database);
   const preferences = await loadPreferences(services.keyValueStore);
-  const runner = createAnalysisRunner({ services, sql, preferences, onSessionChange: () => {} });
+  const runner = createAnalysisRunner({ services, sql, preferences, onAnalysisChange: () => {} });
   return { runner, sql, preferences, scheduleFault, aiCoach: services.aiCoach };
 };
 

@@ -49,9 +49,8 @@ const listPartsAfterRelaunch = async (services, { id, audioPath }) => {
   );
   const parts = [];
   for (const { name } of tables) {
-    const column = name === "sessions" ? "id" : "session_id";
-    const rows = await sql.query(z.any(), `SELECT 1 FROM ${name} WHERE ${column} = ?`, [id]);
-    if (rows.length > 0) {
+    const values = (await sql.query(z.any(), `SELECT * FROM ${name}`)).flatMap(Object.values);
+    if (values.includes(id) || values.includes(audioPath)) {
       parts.push(name);
     }
   }
@@ -63,13 +62,13 @@ const runUntilFault = (operation) =>
   Promise.race([operation.catch(() => undefined), flushPromises()]);
 
 describe("deleteSession", () => {
-  it("has the three steps that the tests below interrupt", async () => {
+  it("has the four steps that the tests below interrupt", async () => {
     const { sessions, faults, sessionRepository } = await launchWithSessions(1);
     const initialStepCount = faults.getStepCount();
 
     await sessionRepository.deleteSession(sessions[0]);
 
-    expect(faults.getStepCount() - initialStepCount).toBe(3);
+    expect(faults.getStepCount() - initialStepCount).toBe(4);
   });
 
   it("leaves another session whole", async () => {
@@ -85,6 +84,7 @@ describe("deleteSession", () => {
       ["at the DELETE, keeps the whole session", 0, WHOLE_SESSION],
       ["at the file removal, leaves nothing", 1, []],
       ["at the checkpoint, leaves nothing", 2, []],
+      ["at the removal of the pending deletion, leaves nothing", 3, []],
     ])("%s", async (_title, stepIndex, expectedParts) => {
       const { services, sessions, faults, sessionRepository } = await launchWithSessions(1);
       faults.scheduleFault(faultKind, stepIndex);
@@ -112,7 +112,7 @@ describe("deleteAllSessions", () => {
       fc.asyncProperty(
         fc.integer({ min: 1, max: 4 }),
         fc.constantFrom(...FAULT_KINDS),
-        fc.nat({ max: 6 }),
+        fc.nat({ max: 7 }),
         async (sessionCount, faultKind, stepIndex) => {
           const { services, sessions, faults, sessionRepository } =
             await launchWithSessions(sessionCount);

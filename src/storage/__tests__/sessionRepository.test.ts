@@ -1,5 +1,6 @@
 import { insertSampleSession } from "@/dev/samples/insertSampleSession";
 import { createTestServices } from "@/dev/testing/testServices";
+import { hasEnoughSpeechToCompare } from "@/src/domain/comparability";
 import { createSessionRepository } from "@/src/storage/sessionRepository";
 import { openSqlClient } from "@/src/storage/sqlClient";
 
@@ -75,6 +76,8 @@ const INCOMPARABLE_SESSIONS = [
   ["another sensitivity", { sensitivity: 20 }],
   ["under 10 s", { durationMs: 9999 }],
   ["no speech", { speechRange: null }],
+  ["one word", { speechRange: { startMs: 5000, endMs: 5400 }, speechDurationMs: 400 }],
+  ["mostly silence", { speechDurationMs: 19_999 }],
 ];
 
 describe("listTrendSessions", () => {
@@ -88,6 +91,24 @@ describe("listTrendSessions", () => {
     const { repository } = await createRepository({ id: "a" }, overrides, { id: "b" });
 
     expect(listIds(await repository.listTrendSessions("en", 20))).toEqual(["a", "b"]);
+  });
+});
+
+describe.each([
+  [true, { durationMs: 30_000, speechDurationMs: 10_000, speechEndMs: 10_000 }],
+  [false, { durationMs: 30_001, speechDurationMs: 10_000, speechEndMs: 10_000 }],
+  [false, { durationMs: 12_000, speechDurationMs: 9999, speechEndMs: 9999 }],
+])("the speech rule gives %j for %j", (expected, { speechEndMs, ...durations }) => {
+  const session = { ...durations, speechRange: { startMs: 0, endMs: speechEndMs } };
+
+  it("in hasEnoughSpeechToCompare", () => {
+    expect(hasEnoughSpeechToCompare(session)).toBe(expected);
+  });
+
+  it("in SQL", async () => {
+    const { repository } = await createRepository(session);
+
+    expect((await repository.listTrendSessions("en", 20)).length > 0).toBe(expected);
   });
 });
 
@@ -153,21 +174,13 @@ describe("getStorageUsage", () => {
   });
 });
 
-describe("removeOrphanAudioFiles", () => {
-  it("removes only the files that no session names", async () => {
-    const { repository, audioFileStore } = await createRepository({ id: "a" });
-    await audioFileStore.create("audio/segment.wav");
+describe("deleteAllSessions", () => {
+  it("also removes a file that has no session row", async () => {
+    const { repository, audioFileStore } = await createRepository({});
+    await audioFileStore.create("audio/unknown.wav");
 
-    await repository.removeOrphanAudioFiles();
+    await repository.deleteAllSessions();
 
-    expect(await audioFileStore.listPaths()).toEqual(["audio/a.wav"]);
-  });
-
-  it("keeps the file of an unfinished session", async () => {
-    const { repository, audioFileStore } = await createRepository({ id: "a", endReason: null });
-
-    await repository.removeOrphanAudioFiles();
-
-    expect(await audioFileStore.listPaths()).toEqual(["audio/a.wav"]);
+    expect(await audioFileStore.listPaths()).toEqual([]);
   });
 });

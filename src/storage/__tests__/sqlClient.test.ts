@@ -47,7 +47,7 @@ describe("migration", () => {
     async open() {
       const connection = await database.open();
       const execAsync = async (script) => {
-        for (const statement of script.split(";")) {
+        for (const statement of script.split(/;(?! END)/)) {
           await connection.execAsync(statement);
         }
       };
