@@ -4,16 +4,24 @@ import { computeGapMetrics, joinWithGaps, trimToSpeech } from "@/scripts/evaluat
 const createSignal = (durationMs, level = 0.5) => createSilence(durationMs).fill(level);
 
 describe("trimToSpeech", () => {
-  it("removes faint ends and keeps inner silence", () => {
-    const samples = concatenateSamples([
-      createSignal(200, 0.01),
-      createSignal(100),
-      createSilence(300),
-      createSignal(100, 0.02),
-      createSignal(200, 0.01),
-    ]);
+  const getTrimmedMs = (...parts) => getDurationMs(trimToSpeech(concatenateSamples(parts)));
 
-    expect(getDurationMs(trimToSpeech(samples))).toBe(500);
+  it("removes silent ends and keeps inner silence", () => {
+    const [silence, word] = [createSilence(300), createSignal(100)];
+
+    expect(getTrimmedMs(silence, word, silence, word, silence)).toBe(500);
+  });
+
+  it("keeps the faint end of a word", () => {
+    expect(getTrimmedMs(createSignal(200), createSignal(100, 0.02), createSilence(300))).toBe(300);
+  });
+
+  it("removes room noise that is within 30 dB of the speech", () => {
+    expect(getTrimmedMs(createSignal(500, 0.03), createSignal(200))).toBe(200);
+  });
+
+  it("removes a click before the speech", () => {
+    expect(getTrimmedMs(createSignal(40), createSilence(300), createSignal(200))).toBe(200);
   });
 });
 
@@ -50,5 +58,9 @@ describe("computeGapMetrics", () => {
 
   it("counts a pause at a short gap as false", () => {
     expect(computeGapMetrics(GAPS, [{ startMs: 8800, lengthMs: 1600 }]).falseCount).toBe(1);
+  });
+
+  it("does not count a pause inside a clip as false", () => {
+    expect(computeGapMetrics(GAPS, [{ startMs: 5000, lengthMs: 1600 }]).falseCount).toBe(0);
   });
 });

@@ -8,10 +8,16 @@ export const PAUSE_THRESHOLD_MS = 1500;
 const SPEECH_START_PROBABILITY = 0.5;
 const SPEECH_RELEASE_PROBABILITY = 0.35;
 
-/** Speech frames at most this far apart belong to one utterance. */
-const MAX_WORD_GAP_MS = 300;
+/** Speech frames at most this far apart belong to one burst. */
+const MAX_FRAME_GAP_MS = 300;
 
-/** An utterance with no more speech than this and no hesitation is a transient: a click, a cough. */
+/** A burst with no more speech than this and no hesitation is a click, even close to speech. */
+const MAX_CLICK_MS = 120;
+
+/** Bursts at most this far apart belong to one utterance, as in "Well... I agree". */
+const MAX_BURST_GAP_MS = 600;
+
+/** An utterance with no more speech than this and no hesitation is a transient, like a cough. */
 const MAX_TRANSIENT_MS = 400;
 
 /** Noise masks the faint ends of words, so a pause excludes this much next to each utterance. */
@@ -33,16 +39,34 @@ export type SpeechListener = {
 
 type Frame = { endMs: number; speechProbability: number; isHesitation: boolean };
 
-type Utterance = TimeRange & { speechMs: number; isConfirmed: boolean };
+type SpeechSpan = TimeRange & { speechMs: number; hasHesitation: boolean };
 
-/** Groups speech frames into utterances and reports the pauses between them. */
+/** Appends `next` to `span` when they are at most `maxGapMs` apart, and otherwise returns `next`. */
+const joinSpans = (span: SpeechSpan | null, next: SpeechSpan, maxGapMs: number): SpeechSpan =>
+  span && next.startMs - span.endMs <= maxGapMs
+    ? {
+        startMs: span.startMs,
+        endMs: next.endMs,
+        speechMs: span.speechMs + next.speechMs,
+        hasHesitation: span.hasHesitation || next.hasHesitation,
+      }
+    : next;
+
+const isClick = (burst: SpeechSpan) => !burst.hasHesitation && burst.speechMs <= MAX_CLICK_MS;
+
+const isTransient = (utterance: SpeechSpan) =>
+  !utterance.hasHesitation && utterance.speechMs <= MAX_TRANSIENT_MS;
+
+/** Groups speech frames into bursts and bursts into utterances, and reports the pauses. */
 export const createSpeechTracker = (listener: SpeechListener) => {
   let isSpeech = false;
-  let utterance: Utterance | null = null;
+  let burst: SpeechSpan | null = null;
+  let utterance: SpeechSpan | null = null;
+  let utteranceBeforeBurst: SpeechSpan | null = null;
   let speechRange: TimeRange | null = null;
   let speechDurationMs = 0;
 
-  /** Adds the part of a confirmed utterance that the summary does not cover yet. */
+  /** Adds the part of an utterance that the summary does not cover yet. */
   const extendSummary = ({ startMs, endMs }: TimeRange) => {
     const previousEndMs = speechRange?.endMs ?? startMs;
     speechDurationMs += endMs - Math.max(startMs, previousEndMs);
@@ -56,13 +80,16 @@ export const createSpeechTracker = (listener: SpeechListener) => {
 
   const addSpeechFrame = ({ endMs, isHesitation }: Frame) => {
     const startMs = endMs - FRAME_DURATION_MS;
-    if (!utterance || startMs - utterance.endMs > MAX_WORD_GAP_MS) {
-      utterance = { startMs, endMs, speechMs: 0, isConfirmed: false };
+    const frameSpan = { startMs, endMs, speechMs: FRAME_DURATION_MS, hasHesitation: isHesitation };
+    burst = joinSpans(burst, frameSpan, MAX_FRAME_GAP_MS);
+    if (burst.startMs === startMs) {
+      utteranceBeforeBurst = utterance;
     }
-    utterance.endMs = endMs;
-    utterance.speechMs += FRAME_DURATION_MS;
-    utterance.isConfirmed ||= isHesitation || utterance.speechMs > MAX_TRANSIENT_MS;
-    if (utterance.isConfirmed) {
+    if (isClick(burst)) {
+      return;
+    }
+    utterance = joinSpans(utteranceBeforeBurst, burst, MAX_BURST_GAP_MS);
+    if (!isTransient(utterance)) {
       extendSummary(utterance);
     }
   };

@@ -65,12 +65,36 @@ describe("pauses", () => {
     ]);
   });
 
-  it("ends a pause at the first of several short words", () => {
+  it("starts a pause after a short last word that stands apart", () => {
+    const { pauses } = trackSections(
+      [SPEECH, 1000],
+      [SILENCE, 600],
+      [SPEECH, 200],
+      [SILENCE, 2000],
+      [SPEECH, 1000],
+    );
+
+    expect(pauses).toEqual([{ startMs: 1840, lengthMs: 1920 }]);
+  });
+
+  it("does not end a pause at a click shortly before the speech", () => {
+    const { pauses } = trackSections(
+      [SPEECH, 1000],
+      [SILENCE, 1480],
+      [SPEECH, 120],
+      [SILENCE, 400],
+      [SPEECH, 1000],
+    );
+
+    expect(pauses).toEqual([{ startMs: 1040, lengthMs: 1920 }]);
+  });
+
+  it("ends a pause at a short first word that stands apart", () => {
     const { pauses } = trackSections(
       [SPEECH, 1000],
       [SILENCE, 2000],
       [SPEECH, 240],
-      [SILENCE, 100],
+      [SILENCE, 600],
       [SPEECH, 240],
     );
 
