@@ -49,7 +49,7 @@ const createSettingsScenario = (
     await storePreferences(services, preferences);
     return [{ name: "Settings" }];
   },
-  act: ({ scrollTo }) => scrollTo("live-coach-switch"),
+  act: ({ scrollTo }) => scrollTo("upgrade-button"),
 });
 
 export const coachingScenarios: Scenarios = {
@@ -76,6 +76,14 @@ export const coachingScenarios: Scenarios = {
   "analysis-limit-reached": createAnalysisScenario({ preferences: { aiAnalysesUsed: 3 } }),
   "analysis-turned-off": createAnalysisScenario({ preferences: { aiCoachEnabled: false } }),
   "analysis-unavailable": createAnalysisScenario({ behavior: "unconfigured" }),
+  "analysis-partial-transcript": createAnalysisScenario({
+    session: {
+      segments: [
+        { startMs: 0, endMs: 90_000, status: "done" },
+        { startMs: 90_000, endMs: 144_000, status: "failed" },
+      ],
+    },
+  }),
   "analysis-no-transcript": createAnalysisScenario({ session: { transcript: null } }),
 
   "coach-settings-consent-request": {

@@ -87,6 +87,7 @@ export const debriefScenarios: Scenarios = {
   "debrief-short": createScenario({
     getOverrides: () => ({ durationMs: 7000, hesitationCount: 1 }),
   }),
+  "debrief-mostly-silent": createScenario({ getOverrides: () => ({ speechDurationMs: 30_000 }) }),
   "debrief-one-hour": createScenario({ getOverrides: () => ({ durationMs: 3_600_000 }) }),
   "debrief-no-speech": createScenario({
     getOverrides: () => ({ durationMs: 20_000, speechRange: null }),

@@ -1,9 +1,9 @@
-import { normalizeText } from "@/src/domain/debrief/phrases/tokens";
-import { APOSTROPHES } from "@/src/domain/debrief/words";
+import { normalizeText, WORD_CHARACTER } from "@/src/domain/debrief/normalizeText";
 
-// Unicode classifies some apostrophes as letters.
-const SEPARATORS = new RegExp(`(?:[^\\p{L}\\p{N}]|[${APOSTROPHES}])+`, "gu");
+const WORD = new RegExp(`${WORD_CHARACTER}+`, "gu");
 
-/** Reduces `text` to space-separated words without case, accents or punctuation, for comparison. */
-export const normalizeSentence = (text: string): string =>
-  normalizeText(text).replace(/œ/g, "oe").replace(SEPARATORS, " ").trim();
+/** Returns the words of `text` without case, accents or punctuation, for comparison. */
+export const splitIntoNormalizedWords = (text: string): string[] =>
+  normalizeText(text).match(WORD) ?? [];
+
+export const normalizeSentence = (text: string): string => splitIntoNormalizedWords(text).join(" ");

@@ -1,4 +1,4 @@
-import { findSentenceRange } from "@/src/coaching/sentenceRange";
+import { createSentenceLocator } from "@/src/coaching/sentenceRange";
 
 const WORDS = ["Bonjour", "!", "J'ai", "peut-être", "réussi.", "Merci."].map((text, index) => ({
   text,
@@ -6,15 +6,17 @@ const WORDS = ["Bonjour", "!", "J'ai", "peut-être", "réussi.", "Merci."].map((
   endMs: index * 1000 + 800,
 }));
 
-describe("findSentenceRange", () => {
+describe("createSentenceLocator", () => {
+  const locateSentence = createSentenceLocator(WORDS);
+
   it("spans the first to the last word of the sentence", () => {
-    expect(findSentenceRange(WORDS, "j’ai peut-être réussi")).toEqual({
+    expect(locateSentence("j’ai peut-être réussi")).toEqual({
       startMs: 2000,
       endMs: 4800,
     });
   });
 
   it("returns null for a sentence that was not spoken", () => {
-    expect(findSentenceRange(WORDS, "Merci beaucoup.")).toBeNull();
+    expect(locateSentence("Merci beaucoup.")).toBeNull();
   });
 });

@@ -11,12 +11,14 @@ import type { SessionPlayback } from "@/src/hooks/usePlayback";
 import { AnalysisProgress } from "./AnalysisProgress";
 import { AnalysisRequest } from "./AnalysisRequest";
 import { AnalysisResult } from "./AnalysisResult";
+import { useAnalysisAnnouncement } from "./useAnalysisAnnouncement";
 
 type Props = { session: SessionDetail; playback: SessionPlayback };
 
 const AnalysisContent = ({ session, playback }: Props) => {
   const { t } = useTranslation(["coaching", "common"]);
   const { data: analysis, isError, refetch } = useAnalysis(session.id);
+  useAnalysisAnnouncement(analysis?.status);
 
   if (isError) {
     const action = { label: t("common:retry"), onPress: refetch };

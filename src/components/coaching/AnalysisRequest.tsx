@@ -30,7 +30,8 @@ export const AnalysisRequest = ({ session, failureReason }: Props) => {
   const [isAiCoachEnabled] = usePreference("aiCoachEnabled");
   const isOnline = useIsOnline();
   const remainingCount = useTimeDependentValue(countRemainingAnalyses);
-  const { id: sessionId, language, transcript, segments } = session;
+  const { id: sessionId, language, transcript, wordsCount, segments } = session;
+  const hasFailedSegments = segments.some(({ status }) => status === "failed");
 
   if (!aiCoach.isConfigured) return <Explanation text={t("unavailable")} />;
   if (!isAiCoachEnabled) {
@@ -48,9 +49,9 @@ export const AnalysisRequest = ({ session, failureReason }: Props) => {
   if (segments.some(({ status }) => status === "queued")) {
     return <Explanation text={t("finishingTranscript")} />;
   }
-  if (transcript === null) {
-    const canTranscribe = segments.some(({ status }) => status === "failed");
-    return <Explanation text={t(canTranscribe ? "noTranscript" : "noWords")} />;
+  // A transcript of fillers alone would use up a free analysis for nothing.
+  if (transcript === null || wordsCount === 0) {
+    return <Explanation text={t(hasFailedSegments ? "noTranscript" : "noWords")} />;
   }
 
   const appendOnFreeTier = (text: string, suffix: string) =>
@@ -74,6 +75,7 @@ export const AnalysisRequest = ({ session, failureReason }: Props) => {
           testID="analysis-failed"
         />
       )}
+      {hasFailedSegments && <Explanation text={t("partialTranscript")} />}
       <AnalyzeButton
         input={{ sessionId, transcript, language }}
         isOnline={isOnline}

@@ -1,7 +1,8 @@
-import { Fragment } from "react";
+import { Fragment, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { createSentenceLocator } from "@/src/coaching/sentenceRange";
 import { MAX_TRANSCRIPT_LENGTH } from "@/src/coaching/transcriptLimit";
 import { AppText } from "@/src/components/ui/AppText";
 import { Divider } from "@/src/components/ui/Divider";
@@ -17,6 +18,11 @@ type Props = { session: SessionDetail; pairs: SentencePair[]; playback: SessionP
 export const AnalysisResult = ({ session, pairs, playback }: Props) => {
   const { t } = useTranslation("coaching", { keyPrefix: "analysis" });
   const isTruncated = (session.transcript?.length ?? 0) > MAX_TRANSCRIPT_LENGTH;
+  const ranges = useMemo(() => {
+    const locateSentence = createSentenceLocator(session.words);
+    return pairs.map(({ original }) => locateSentence(original));
+  }, [session.words, pairs]);
+
   return (
     <View style={styles.result} testID="analysis-result">
       {isTruncated && (
@@ -27,7 +33,7 @@ export const AnalysisResult = ({ session, pairs, playback }: Props) => {
       {pairs.map((pair, index) => (
         <Fragment key={pair.original}>
           {index > 0 && <Divider />}
-          <SentencePairRow pair={pair} words={session.words} playback={playback} />
+          <SentencePairRow pair={pair} range={ranges[index]} playback={playback} />
         </Fragment>
       ))}
       {pairs.length > 0 ? (

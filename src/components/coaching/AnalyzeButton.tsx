@@ -5,7 +5,7 @@ import { StyleSheet } from "react-native";
 
 import type { AnalysisBlocker, AnalysisInput } from "@/src/coaching/analysisRunner";
 import { Button } from "@/src/components/ui/Button";
-import { Notice } from "@/src/components/ui/Notice";
+import { ErrorNotice } from "@/src/components/ui/ErrorNotice";
 import { useRunAnalysis } from "@/src/hooks/analysisQueries";
 
 import { ConsentSheet } from "./ConsentSheet";
@@ -33,7 +33,7 @@ export const AnalyzeButton = ({ input, isOnline, isRetry }: Props) => {
 
   return (
     <>
-      {isError && <Notice icon="triangle-exclamation" message={t("analysis.saveFailed")} />}
+      {isError && <ErrorNotice message={t("analysis.saveFailed")} />}
       <Button
         {...getAppearance()}
         variant={isOnline ? "accent" : "neutral"}

@@ -36,7 +36,8 @@ export const LiveCoachSwitchRow = ({ isAiCoachOn, isLimitReached }: Props) => {
       <SwitchRow
         title={t("liveCoach")}
         description={getDescription()}
-        value={isEnabled && isAiCoachOn && consentDate !== null && !isLimitReached}
+        // Stays on at the free limit, because a purchase would resume sending.
+        value={isEnabled && isAiCoachOn && consentDate !== null}
         onValueChange={(isOn) => (isOn ? enableLiveCoach() : setEnabled(false))}
         isDisabled={!isAiCoachOn}
         testID="live-coach-switch"

@@ -3,11 +3,11 @@ import { useTranslation } from "react-i18next";
 import { Text, type TextStyle, View } from "react-native";
 
 import { findChangedWords, type TextSpan } from "@/src/coaching/changedWords";
-import { findSentenceRange } from "@/src/coaching/sentenceRange";
 import { PlayableRow } from "@/src/components/debrief/PlayableRow";
 import { AppText } from "@/src/components/ui/AppText";
 import type { SentencePair } from "@/src/domain/aiAnalysis";
-import type { Word } from "@/src/domain/session";
+import { getSentenceRanges } from "@/src/domain/debrief/playbackRanges";
+import type { TimeRange } from "@/src/domain/session";
 import type { SessionPlayback } from "@/src/hooks/usePlayback";
 import { createThemedStyles, LAYOUT } from "@/src/theme/theme";
 import { FONTS } from "@/src/theme/typography";
@@ -20,13 +20,12 @@ const renderSpans = (spans: TextSpan[], changedStyle: TextStyle) =>
     </Fragment>
   ));
 
-type Props = { pair: SentencePair; words: Word[]; playback: SessionPlayback };
+type Props = { pair: SentencePair; range: TimeRange | null; playback: SessionPlayback };
 
-export const SentencePairRow = ({ pair, words, playback }: Props) => {
+export const SentencePairRow = ({ pair, range, playback }: Props) => {
   const { t } = useTranslation("coaching", { keyPrefix: "analysis" });
   const styles = useStyles();
   const spans = useMemo(() => findChangedWords(pair), [pair]);
-  const range = useMemo(() => findSentenceRange(words, pair.original), [words, pair]);
 
   const original = (
     <View accessible style={styles.original}>
@@ -45,7 +44,7 @@ export const SentencePairRow = ({ pair, words, playback }: Props) => {
         original
       ) : (
         <View style={styles.unpaddedRow}>
-          <PlayableRow label={pair.original} ranges={[range]} playback={playback}>
+          <PlayableRow label={pair.original} ranges={getSentenceRanges(range)} playback={playback}>
             {original}
           </PlayableRow>
         </View>

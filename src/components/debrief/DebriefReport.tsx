@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { AiAnalysisCard } from "@/src/components/coaching/AiAnalysisCard";
 import { TranscriptNotice } from "@/src/components/transcription/TranscriptNotice";
+import { ErrorNotice } from "@/src/components/ui/ErrorNotice";
 import { Icon } from "@/src/components/ui/Icon";
 import { Notice } from "@/src/components/ui/Notice";
 import { RowCard } from "@/src/components/ui/RowCard";
@@ -14,9 +15,9 @@ import { usePlayback } from "@/src/hooks/usePlayback";
 import { CoachTipsCard } from "./CoachTipsCard";
 import { DebriefLayout } from "./DebriefLayout";
 import { EndReasonNotice } from "./EndReasonNotice";
-import { MessageCard } from "./FindingCard";
 import { HeadlineBanner } from "./HeadlineBanner";
 import { HesitationsCard } from "./HesitationsCard";
+import { MessageCard } from "./MessageCard";
 import { PaceCard } from "./PaceCard";
 import { PausesCard } from "./PausesCard";
 import { PhrasesCard } from "./PhrasesCard";
@@ -34,9 +35,7 @@ export const DebriefReport = ({ session, findings }: Props) => {
 
   return (
     <DebriefLayout
-      footerNotice={
-        playback.hasFailed && <Notice icon="volume-xmark" message={t("playbackFailure")} />
-      }
+      footerNotice={playback.hasFailed && <ErrorNotice message={t("playbackFailure")} />}
     >
       <EndReasonNotice endReason={session.endReason} />
       <HeadlineBanner session={session} findings={findings} />

@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
-import { ActivityIndicator, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/src/components/ui/AppText";
 import { Card } from "@/src/components/ui/Card";
-import { LAYOUT, useColors } from "@/src/theme/theme";
+import { LAYOUT } from "@/src/theme/theme";
 
 type Props = {
   title: string;
@@ -26,23 +26,6 @@ export const FindingCard = ({ title, accessory, children, testID }: Props) => (
   </Card>
 );
 
-type MessageCardProps = { title: string; message: string; isBusy?: boolean };
-
-/** A finding that has nothing to list, or nothing yet. */
-export const MessageCard = ({ title, message, isBusy }: MessageCardProps) => {
-  const colors = useColors();
-  return (
-    <FindingCard title={title}>
-      <View style={styles.messageRow}>
-        {isBusy && <ActivityIndicator aria-hidden color={colors.accent} />}
-        <AppText variant="callout" color="secondaryText" style={styles.message}>
-          {message}
-        </AppText>
-      </View>
-    </FindingCard>
-  );
-};
-
 const styles = StyleSheet.create({
   header: {
     flexDirection: "row",
@@ -53,13 +36,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: LAYOUT.cardPadding,
     paddingTop: LAYOUT.cardPadding,
   },
-  title: { flexGrow: 1, flexShrink: 1 },
-  messageRow: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: 10,
-    padding: LAYOUT.cardPadding,
-    paddingTop: 6,
-  },
-  message: { flex: 1 },
+  // With `flexShrink` too, Yoga would squeeze the title instead of wrapping the accessory.
+  title: { flexGrow: 1, maxWidth: "100%" },
 });

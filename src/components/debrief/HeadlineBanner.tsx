@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/src/components/ui/AppText";
 import { Mascot } from "@/src/components/ui/Mascot";
+import { useIsCompactHeight } from "@/src/components/ui/useIsCompactHeight";
 import type { Findings } from "@/src/domain/debrief/findings";
 import { type Headline, selectHeadline } from "@/src/domain/debrief/headline";
 import type { Session } from "@/src/domain/session";
@@ -16,7 +17,7 @@ type Props = { session: Session; findings: Findings };
 
 const getComparisonKey = ({ kind, rateChange }: Headline) => {
   if (rateChange === null) {
-    return kind === "short" ? "short" : "first";
+    return kind === "short" || kind === "mostly-silent" ? kind : "first";
   }
   if (rateChange === 0) {
     return "same";
@@ -27,6 +28,7 @@ const getComparisonKey = ({ kind, rateChange }: Headline) => {
 export const HeadlineBanner = ({ session, findings }: Props) => {
   const { t } = useTranslation("debrief");
   const { formatDecimal } = useFormatters();
+  const isCompact = useIsCompactHeight();
   const { data: baseline } = useSessionComparison(session);
   const headline = baseline && selectHeadline(findings, baseline);
 
@@ -34,11 +36,11 @@ export const HeadlineBanner = ({ session, findings }: Props) => {
     <View style={styles.banner}>
       <Mascot
         pose={headline && POSITIVE_KINDS.includes(headline.kind) ? "happy" : "idle"}
-        size={76}
+        size={isCompact ? 56 : 76}
       />
       {headline && (
         <View style={styles.text} testID="debrief-headline">
-          <AppText role="heading" variant="title">
+          <AppText role="heading" variant={isCompact ? "heading" : "title"}>
             {t(`headline.${headline.kind}`)}
           </AppText>
           <AppText variant="footnote" color="secondaryText">

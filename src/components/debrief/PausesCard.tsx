@@ -7,7 +7,8 @@ import { useFormatters } from "@/src/hooks/useFormatters";
 import type { SessionPlayback } from "@/src/hooks/usePlayback";
 
 import { ExpandableList } from "./ExpandableList";
-import { FindingCard, MessageCard } from "./FindingCard";
+import { FindingCard } from "./FindingCard";
+import { MessageCard } from "./MessageCard";
 import { PlayableRow } from "./PlayableRow";
 
 type Props = { summary: PauseSummary; playback: SessionPlayback };

@@ -5,6 +5,7 @@ import { LAYOUT, type Tone, useColors } from "@/src/theme/theme";
 
 /** At the default text size. Two tiles fit on the narrowest phone, and larger text stacks them. */
 const MIN_TILE_WIDTH = 130;
+const UNIT_GAP = 4;
 
 type Props = {
   tone: Tone;
@@ -14,10 +15,22 @@ type Props = {
   unit?: string;
   detail: string;
   isBusy?: boolean;
+  minTitleHeight?: number;
+  onTitleHeightChange?: (height: number) => void;
   testID: string;
 };
 
-export const SummaryTile = ({ tone, title, value, unit, detail, isBusy, testID }: Props) => {
+export const SummaryTile = ({
+  tone,
+  title,
+  value,
+  unit,
+  detail,
+  isBusy,
+  minTitleHeight,
+  onTitleHeightChange,
+  testID,
+}: Props) => {
   const colors = useColors();
   const { fontScale } = useWindowDimensions();
   const minWidth = MIN_TILE_WIDTH * Math.min(fontScale, 2);
@@ -27,7 +40,12 @@ export const SummaryTile = ({ tone, title, value, unit, detail, isBusy, testID }
       style={[styles.tile, { backgroundColor: colors[`${tone}Tint`], minWidth }]}
       testID={testID}
     >
-      <AppText variant="caption" color={tone} style={styles.title}>
+      <AppText
+        variant="caption"
+        color={tone}
+        style={{ minHeight: minTitleHeight }}
+        onLayout={({ nativeEvent }) => onTitleHeightChange?.(nativeEvent.layout.height)}
+      >
         {title}
       </AppText>
       {value === null ? (
@@ -41,7 +59,7 @@ export const SummaryTile = ({ tone, title, value, unit, detail, isBusy, testID }
           )}
         </View>
       ) : (
-        <View style={styles.figure}>
+        <View style={[styles.figure, { columnGap: UNIT_GAP * fontScale }]}>
           <AppText variant="figure">{value}</AppText>
           {unit !== undefined && (
             <AppText variant="callout" weight="semibold">
@@ -50,7 +68,7 @@ export const SummaryTile = ({ tone, title, value, unit, detail, isBusy, testID }
           )}
         </View>
       )}
-      <AppText variant="footnote" weight="semibold" color={tone}>
+      <AppText variant="footnote" weight="semibold" color={tone} style={styles.detail}>
         {detail}
       </AppText>
     </View>
@@ -66,8 +84,7 @@ const styles = StyleSheet.create({
     paddingRight: 6,
     paddingVertical: 13,
   },
-  // Keeps the figures of one row level when only one title wraps.
-  title: { flexGrow: 1 },
-  figure: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: 4 },
+  figure: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline" },
+  detail: { marginTop: "auto" },
   placeholder: { minHeight: 44, alignItems: "flex-start", justifyContent: "center" },
 });

@@ -1,4 +1,5 @@
 import type { TFunction } from "i18next";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -40,7 +41,12 @@ export const SummaryTiles = ({ session, findings }: Props) => {
   const progress =
     percent === null ? t("transcript.pendingShort") : t("transcript.progress", { percent });
   const noTranscriptReason = isPending ? progress : t("transcript.needed");
-  const noPaceReason = findings.isShort || phraseSummary ? t("pace.tooShort") : noTranscriptReason;
+  const getNoPaceReason = () => {
+    if (findings.isShort) return t("pace.tooShort");
+    return phraseSummary ? t("pace.tooLittleTranscribed") : noTranscriptReason;
+  };
+  // The title of the phrases wraps on a narrow phone, and the figure beside it must stay level.
+  const [phrasesTitleHeight, setPhrasesTitleHeight] = useState(0);
 
   return (
     <View style={styles.grid}>
@@ -61,7 +67,7 @@ export const SummaryTiles = ({ session, findings }: Props) => {
         title={t("pace.title")}
         value={pace && pace.wordsPerMinute}
         unit={t("pace.unit")}
-        detail={pace ? t(`pace.verdict.${pace.verdict}`) : noPaceReason}
+        detail={pace ? t(`pace.verdict.${pace.verdict}`) : getNoPaceReason()}
         isBusy={isPending && !findings.isShort}
         testID="pace-tile"
       />
@@ -74,6 +80,7 @@ export const SummaryTiles = ({ session, findings }: Props) => {
             ? t("pauses.longest", { length: formatSeconds(longestPause.lengthMs) })
             : t("pauses.none")
         }
+        minTitleHeight={phrasesTitleHeight}
         testID="pauses-tile"
       />
       <SummaryTile
@@ -86,6 +93,7 @@ export const SummaryTiles = ({ session, findings }: Props) => {
             : noTranscriptReason
         }
         isBusy={isPending}
+        onTitleHeightChange={setPhrasesTitleHeight}
         testID="phrases-tile"
       />
     </View>

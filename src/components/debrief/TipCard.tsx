@@ -12,12 +12,14 @@ type Props = { tip: Tip };
 
 /** Returns the tip's figures, formatted for its title and evidence. */
 const useTipValues = (tip: Tip): Record<string, string | number> => {
+  const { t } = useTranslation("debrief");
   const { formatDecimal, formatDuration, formatSeconds } = useFormatters();
   const formatLength = useFormatLength();
   switch (tip.kind) {
     case "hold-pause":
-    case "drop-phrase":
       return tip;
+    case "drop-phrase":
+      return { ...tip, advice: t(`phrases.advice.${tip.phraseId}`) };
     case "speak-longer":
     case "add-pauses":
       return { speech: formatLength(tip.speechMs) };

@@ -1,4 +1,5 @@
 import { useMutation } from "@tanstack/react-query";
+import { useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Notice } from "@/src/components/ui/Notice";
@@ -33,17 +34,28 @@ export const TranscriptNotice = ({
     onSettled: () => invalidateSessionQueries(queryClient, sessionId),
   });
 
+  const isRetryable = (status === "partial" || status === "missing") && !isAudioMissing;
+  const needsSetup = isRetryable && availability !== "available";
+
+  // The user completes the setup to get this transcript, so it starts without a second press.
+  const didNeedSetup = useRef(false);
+  const { mutate: startTranscription } = transcription;
+  useEffect(() => {
+    if (didNeedSetup.current && isRetryable && !needsSetup) {
+      startTranscription();
+    }
+    didNeedSetup.current = needsSetup;
+  }, [isRetryable, needsSetup, startTranscription]);
+
   if (status === "complete" || status === "pending" || transcription.isPending) {
     return null;
   }
 
-  const isRetryable = status !== "empty" && !isAudioMissing;
-  const needsSetup = isRetryable && availability !== "available";
-  const message = t(`${status}.message`, { percent: Math.floor(ratio * 100) });
+  const message = t(`${status}.message`, { percent: Math.max(1, Math.floor(ratio * 100)) });
   const hasRetryFailed = transcription.isSuccess || transcription.isError;
   const transcribeAction = {
     label: t("transcribe"),
-    onPress: transcription.mutate,
+    onPress: startTranscription,
     testID: "transcribe-now",
   };
 

@@ -1,3 +1,4 @@
+import { hasEnoughSpeechToCompare } from "@/src/domain/comparability";
 import { MIN_RATED_DURATION_MS } from "@/src/domain/rate";
 import type { SessionDetail, TimeRange } from "@/src/domain/session";
 
@@ -7,17 +8,26 @@ import { analyzePauses, type PauseSummary } from "./pauses";
 import { analyzePhrases, type PhraseSummary } from "./phraseSummary";
 import { getLengthMs } from "./timeRanges";
 import { computeTranscriptCoverage, type TranscriptCoverage } from "./transcriptCoverage";
-import { countWordsInText } from "./words";
+import { createWordCounter } from "./words";
 
 export type AnalysisInput = Pick<
   SessionDetail,
-  "language" | "durationMs" | "speechRange" | "hesitations" | "pauses" | "words" | "segments"
+  | "language"
+  | "durationMs"
+  | "speechDurationMs"
+  | "speechRange"
+  | "hesitations"
+  | "pauses"
+  | "words"
+  | "segments"
 >;
 
 export type Findings = {
   speechRange: TimeRange;
   /** Less than `MIN_RATED_DURATION_MS` passed between the first and the last speech. */
   isShort: boolean;
+  /** False when the session is short, or so silent that its rate is diluted. */
+  isComparable: boolean;
   transcriptCoverage: TranscriptCoverage;
   hesitationSummary: HesitationSummary;
   pauseSummary: PauseSummary;
@@ -33,7 +43,8 @@ export const analyzeSession = (session: AnalysisInput): Findings | null => {
   if (speechRange === null) {
     return null;
   }
-  const hasWords = words.some((word) => countWordsInText(word.text, language) > 0);
+  const countWords = createWordCounter(language);
+  const hasWords = words.some((word) => countWords(word.text) > 0);
   const transcriptCoverage = computeTranscriptCoverage(session.segments, speechRange, hasWords);
   const isTranscriptUsable = hasWords && transcriptCoverage.status !== "pending";
   const input = { ...session, speechRange, transcribedRanges: transcriptCoverage.ranges };
@@ -41,6 +52,7 @@ export const analyzeSession = (session: AnalysisInput): Findings | null => {
   return {
     speechRange,
     isShort: getLengthMs(speechRange) < MIN_RATED_DURATION_MS,
+    isComparable: hasEnoughSpeechToCompare(session),
     transcriptCoverage,
     hesitationSummary: analyzeHesitations(input),
     pauseSummary: analyzePauses(input),

@@ -7,7 +7,8 @@ import type { Findings } from "./findings";
 const MIN_SIGNIFICANT_RATE_CHANGE = 0.3;
 
 export type Headline = {
-  kind: "short" | "no-hesitations" | "first" | "best" | "better" | "steady" | "worse";
+  kind:
+    "short" | "mostly-silent" | "no-hesitations" | "first" | "best" | "better" | "steady" | "worse";
   /** This session's rate less the previous one's; null when either is missing. */
   rateChange: number | null;
 };
@@ -22,6 +23,9 @@ export const selectHeadline = (findings: Findings, baseline: Baseline): Headline
   const { rate, verdict } = findings.hesitationSummary;
   if (findings.isShort || rate === null) {
     return { kind: "short", rateChange: null };
+  }
+  if (!findings.isComparable) {
+    return { kind: "mostly-silent", rateChange: null };
   }
   const previousRate = baseline.previous && computeHesitationRate(baseline.previous);
   const rateChange = previousRate === null ? null : Math.round((rate - previousRate) * 10) / 10;

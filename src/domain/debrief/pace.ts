@@ -3,7 +3,7 @@ import { MIN_RATED_DURATION_MS, MS_PER_MINUTE } from "@/src/domain/rate";
 import type { Pause, TimeRange, Word } from "@/src/domain/session";
 
 import { getLengthMs, getMidpointMs, getPauseRange, sumOverlapMs } from "./timeRanges";
-import { countWordsInText } from "./words";
+import { createWordCounter } from "./words";
 
 /** In words per minute; both ends are inclusive. */
 export type PaceBand = { min: number; max: number };
@@ -66,11 +66,12 @@ const createBins = ({ language, words, speechRange, transcribedRanges }: PaceInp
     const range = { startMs, endMs: startMs + binLengthMs };
     return { ...range, wordCount: 0, transcribedMs: sumOverlapMs(transcribedRanges, range) };
   });
+  const countWords = createWordCounter(language);
   for (const word of words) {
     const index = Math.floor((getMidpointMs(word) - speechRange.startMs) / binLengthMs);
     // The recognizer can time a word slightly outside the detected speech.
     const bin = bins[Math.max(0, Math.min(index, binCount - 1))];
-    bin.wordCount += countWordsInText(word.text, language);
+    bin.wordCount += countWords(word.text);
   }
   return bins;
 };

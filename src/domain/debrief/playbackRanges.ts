@@ -3,7 +3,6 @@ import type { CoachTip, Hesitation, Pause, TimeRange } from "@/src/domain/sessio
 
 import type { Pace } from "./pace";
 import { LONG_PAUSE_MS } from "./pauses";
-import type { PhraseFinding } from "./phraseSummary";
 import { getPauseRange, mergeRanges } from "./timeRanges";
 
 // The audio that each finding plays. A range may extend past the end of the file.
@@ -35,8 +34,8 @@ export const getPauseRanges = (pause: Pause): TimeRange[] => {
   ]);
 };
 
-export const getPhraseRanges = ({ excerpt }: PhraseFinding): TimeRange[] => [
-  createRange(excerpt.startMs - EXCERPT_MARGIN_MS, excerpt.endMs + EXCERPT_MARGIN_MS),
+export const getSentenceRanges = ({ startMs, endMs }: TimeRange): TimeRange[] => [
+  createRange(startMs - EXCERPT_MARGIN_MS, endMs + EXCERPT_MARGIN_MS),
 ];
 
 /** Plays the outlier or, when the pace is steady, the middle of the transcribed speech. */

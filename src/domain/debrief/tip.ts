@@ -1,6 +1,7 @@
 import { MS_PER_MINUTE } from "@/src/domain/rate";
 import type { HesitationToken, Pause } from "@/src/domain/session";
 
+import type { CautiousPhraseId } from "./cautiousPhrases";
 import type { Findings } from "./findings";
 import type { PaceBand, PacePoint } from "./pace";
 import { getLengthMs } from "./timeRanges";
@@ -12,7 +13,7 @@ export type Tip =
   | { kind: "hold-pause"; token: HesitationToken; count: number; totalCount: number }
   | { kind: "rehearse-opening"; count: number; totalCount: number; openingMs: number }
   | { kind: "pause-instead" | "plan-points"; token: HesitationToken; rate: number }
-  | { kind: "drop-phrase"; text: string; count: number }
+  | { kind: "drop-phrase"; phraseId: CautiousPhraseId; text: string; count: number }
   | { kind: "even-pace"; wordsPerMinute: number; peak: PacePoint }
   | { kind: "shorten-pause"; pause: Pause }
   | { kind: "add-pauses"; speechMs: number }
@@ -75,7 +76,9 @@ const suggestFewerHesitations: TipRule = (findings) => {
 
 const suggestDroppingPhrase: TipRule = ({ phraseSummary }) => {
   const uses = phraseSummary?.mostFrequentUses ?? [];
-  return uses.length > 0 ? { kind: "drop-phrase", text: uses[0].text, count: uses.length } : null;
+  return uses.length > 0
+    ? { kind: "drop-phrase", phraseId: uses[0].phraseId, text: uses[0].text, count: uses.length }
+    : null;
 };
 
 const suggestDroppingFrequentPhrase: TipRule = (findings) => {

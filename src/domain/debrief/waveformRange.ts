@@ -14,9 +14,12 @@ export const getWaveformRange = (
   if (hesitations.length === 0) {
     return { startMs: 0, endMs: durationMs };
   }
+  if (positionMs !== undefined) {
+    return getWaveformWindow(durationMs, positionMs);
+  }
   const windowLengthMs = getLengthMs(getWaveformWindow(durationMs, 0));
   const windowCount = Math.ceil(durationMs / windowLengthMs);
   const counts = computeHesitationHistogram(hesitations, durationMs, windowCount);
   const densestStartMs = counts.indexOf(Math.max(...counts)) * windowLengthMs;
-  return getWaveformWindow(durationMs, positionMs ?? densestStartMs);
+  return getWaveformWindow(durationMs, densestStartMs);
 };

@@ -1,8 +1,8 @@
 import type { Language } from "@/src/domain/language";
 import type { Word } from "@/src/domain/session";
 
-/** Characters that recognizers and keyboards use as an apostrophe. */
-export const APOSTROPHES = "'’‘‛ʼʻʹ′`´＇";
+import { memoizeByText } from "./memoize";
+import { APOSTROPHES } from "./normalizeText";
 
 const FILLER_PATTERNS: Record<Language, RegExp> = {
   en: /^\p{P}*(u+h+m*|u+m+|er|er+m+|a+h+|e+u+h+|h+m+|m+h*m+)\p{P}*$/iu,
@@ -20,22 +20,28 @@ const DETACHED_PUNCTUATION = /^[.,…]+$/;
 export const isFillerWord = (text: string, language: Language): boolean =>
   FILLER_PATTERNS[language].test(text.trim());
 
-/** Counts the words in `text` without fillers and punctuation. "j'ai" is one word. */
-export const countWordsInText = (text: string, language: Language): number =>
-  text
-    .split(/\s+/)
-    .filter(
-      (part) =>
-        LETTER_OR_DIGIT.test(part) && !DETACHED_ELISION.test(part) && !isFillerWord(part, language),
-    ).length;
+/**
+ * Returns a function that counts the words in one recognizer result, which can hold several.
+ * Fillers and punctuation do not count, and "j'ai" is one word.
+ */
+export const createWordCounter = (language: Language) => {
+  const isSpokenWord = (text: string) =>
+    LETTER_OR_DIGIT.test(text) && !DETACHED_ELISION.test(text) && !isFillerWord(text, language);
+  return memoizeByText((text) => text.split(/\s+/).filter(isSpokenWord).length);
+};
 
-/** Sums `countWordsInText` over `words`, since one recognizer result can hold several words. */
-export const countSpokenWords = (words: readonly Word[], language: Language): number =>
-  words.reduce((count, word) => count + countWordsInText(word.text, language), 0);
+export const countSpokenWords = (words: readonly Word[], language: Language): number => {
+  const countWords = createWordCounter(language);
+  return words.reduce((count, word) => count + countWords(word.text), 0);
+};
 
 /** Joins `words` into running text. Fillers are kept. */
 export const joinWords = (words: readonly Pick<Word, "text">[]): string => {
-  const parts = words.flatMap((word) => word.text.split(/[ \t\r\n]+/)).filter(Boolean);
+  const parts =
+    words
+      .map((word) => word.text)
+      .join(" ")
+      .match(/[^ \t\r\n]+/g) ?? [];
   return parts
     .map((part, index) => {
       const isAttached =

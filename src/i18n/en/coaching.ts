@@ -15,14 +15,16 @@ export const coaching = {
     turnedOff: "The AI coach is turned off, so nothing is sent.",
     turnOn: "Turn it on in Settings",
     noTranscript:
-      "The AI works from the transcript. This take doesn’t have one yet: see the note at the top.",
+      "The AI works from the transcript, and this take has none. See the note at the top.",
     noWords: "No words were heard in this take, so there is nothing to rewrite.",
+    partialTranscript: "The transcript is partial, so the AI would read only part of this take.",
     original: "You said",
     improved: "Try",
     nothingToImprove: "Nothing to improve",
     nothingToImproveDetail: "Your sentences are already clear and direct.",
     truncated: "This was a long take, so only the first part was analyzed.",
     disclaimer: "Written by an AI. Keep what sounds like you.",
+    done: "The analysis is ready",
     failed: "The analysis didn’t finish",
     notCounted: "It didn’t use a free analysis.",
     failures: {

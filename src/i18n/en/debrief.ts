@@ -33,7 +33,7 @@ export const debrief = {
       message: "A take can’t run any longer, so this one stopped. It’s saved.",
     },
     "storage-failure": {
-      title: "Your phone ran out of storage",
+      title: "Storage was full or unavailable",
       message: "The take is saved up to that point. Free up some space before the next one.",
     },
     "microphone-failure": {
@@ -52,6 +52,7 @@ export const debrief = {
 
   headline: {
     short: "A short take",
+    "mostly-silent": "Mostly silence",
     "no-hesitations": "Not one hesitation",
     first: "Your starting point",
     best: "Your cleanest take yet",
@@ -60,8 +61,9 @@ export const debrief = {
     worse: "Every take is practice",
   },
   comparison: {
-    short: "The full debrief starts at 10 seconds",
-    first: "The one to beat next time",
+    short: "Talk for 10 seconds for a full debrief",
+    "mostly-silent": "Too little speech to compare this take",
+    first: "Your next take is compared with it",
     fewer: "{{change}} fewer a minute than last time",
     more: "{{change}} more a minute than last time",
     same: "The same rate as last time",
@@ -105,8 +107,8 @@ export const debrief = {
     },
     "drop-phrase": {
       title: "Say it without “{{text}}”",
-      evidence_one: "You said it once. The same sentence sounds surer without it.",
-      evidence_other: "You said it {{count}} times. The same sentences sound surer without it.",
+      evidence_one: "It softened your point once. {{advice}}.",
+      evidence_other: "It softened your point {{count}} times. {{advice}}.",
     },
     "even-pace": {
       title: "Keep an even pace",
@@ -161,6 +163,7 @@ export const debrief = {
     unit: "wpm",
     unitName: "words per minute",
     tooShort: "Needs 10\u00A0s of speech",
+    tooLittleTranscribed: "Too little transcribed",
     verdict: { slow: "Slow", comfortable: "Comfortable", fast: "Fast" },
     summary: {
       steady: "{{verdict}} from start to finish.",
@@ -177,7 +180,7 @@ export const debrief = {
     longest: "Longest {{length}}",
     none: "None over 1.5\u00A0s",
     empty: "You never stopped for more than a second and a half.",
-    verdict: { natural: "a natural length", long: "over 5\u00A0s is long" },
+    verdict: { natural: "a natural length", long: "aim for under 5\u00A0s" },
     row: "{{length}} at {{time}}",
     precedingText: "after “…{{text}}”",
   },

@@ -4,7 +4,7 @@ import type { Translation } from "@/src/i18n/translation";
 export const coaching: Translation<typeof english> = {
   analysis: {
     title: "Vos phrases, en mieux",
-    privacy: "Envoie la transcription, jamais l’audio.",
+    privacy: "Seul le texte est envoyé, jamais l’audio.",
     offline: "Vous êtes hors ligne. La prise est enregistrée, vous pourrez l’analyser plus tard.",
     limitReached: "Vos analyses gratuites sont épuisées. Uhno Pro est sans limite.",
     remaining_one: "Encore {{count}}\u00A0analyse gratuite.",
@@ -18,14 +18,17 @@ export const coaching: Translation<typeof english> = {
     turnedOff: "Le coach IA est désactivé\u00A0: rien n’est envoyé.",
     turnOn: "L’activer dans les réglages",
     noTranscript:
-      "L’IA travaille à partir de la transcription. Cette prise n’en a pas encore\u00A0: voyez la note en haut de l’écran.",
+      "L’IA travaille à partir de la transcription, et cette prise n’en a pas. Consultez le message en haut du bilan.",
     noWords: "Aucun mot n’a été entendu dans cette prise\u00A0: il n’y a rien à réécrire.",
+    partialTranscript:
+      "La transcription est partielle\u00A0: l’IA ne lirait qu’une partie de cette prise.",
     original: "Vous avez dit",
     improved: "Essayez",
     nothingToImprove: "Rien à améliorer",
     nothingToImproveDetail: "Vos phrases sont déjà claires et directes.",
     truncated: "Cette prise est longue\u00A0: seule la première partie a été analysée.",
     disclaimer: "Rédigé par une IA. Gardez ce qui vous ressemble.",
+    done: "L’analyse est prête",
     failed: "L’analyse n’a pas abouti",
     notCounted: "Aucune analyse gratuite n’a été décomptée.",
     failures: {
@@ -47,7 +50,7 @@ export const coaching: Translation<typeof english> = {
       allow: "Autoriser et analyser",
     },
     "live-coach": {
-      title: "Envoyer vos mots à une IA pendant que vous parlez\u00A0?",
+      title: "Envoyer vos propos à une IA en direct\u00A0?",
       allow: "Autoriser et activer",
     },
     description:
@@ -84,7 +87,7 @@ export const coaching: Translation<typeof english> = {
     talkCount_one: "{{count}}\u00A0prise",
     talkCount_other: "{{count}}\u00A0prises",
     freeUses:
-      "En formule gratuite, il vous reste {{analyses}}, et {{talks}} avec le coach en direct.",
+      "En formule gratuite, il vous reste {{analyses}} et {{talks}} avec le coach en direct.",
     unavailable: "Le coach IA n’est pas disponible dans cette version d’Uhno.",
   },
 };

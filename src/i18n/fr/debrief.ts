@@ -12,10 +12,13 @@ export const debrief: Translation<typeof english> = {
   seconds: "{{seconds}} s",
   play: "Écouter : {{label}}",
   stop: "Arrêter : {{label}}",
-  showAll: "Voir les {{count}}",
+  showAll: "Tout afficher ({{count}})",
   showMore: "Voir la suite (encore {{count}})",
   showFewer: "Réduire",
-  review: { title: "Réécouter la prise", description: "Tout l’enregistrement, où vous voulez" },
+  review: {
+    title: "Réécouter la prise",
+    description: "L’enregistrement complet",
+  },
 
   noSpeech: {
     title: "Aucune parole entendue",
@@ -42,7 +45,7 @@ export const debrief: Translation<typeof english> = {
       message: "Une prise ne peut pas durer plus longtemps. Celle-ci est enregistrée.",
     },
     "storage-failure": {
-      title: "Le stockage était plein",
+      title: "Stockage plein ou inaccessible",
       message: "La prise est enregistrée jusque-là. Libérez de l’espace avant la suivante.",
     },
     "microphone-failure": {
@@ -61,6 +64,7 @@ export const debrief: Translation<typeof english> = {
 
   headline: {
     short: "Une prise courte",
+    "mostly-silent": "Surtout du silence",
     "no-hesitations": "Pas une hésitation",
     first: "Votre point de départ",
     best: "Votre meilleure prise",
@@ -70,6 +74,7 @@ export const debrief: Translation<typeof english> = {
   },
   comparison: {
     short: "Parlez au moins 10 secondes pour un bilan complet",
+    "mostly-silent": "Trop peu de parole pour comparer cette prise",
     first: "Votre prochaine prise sera comparée à celle-ci",
     fewer: "{{change}} de moins par minute que la dernière fois",
     more: "{{change}} de plus par minute que la dernière fois",
@@ -100,7 +105,7 @@ export const debrief: Translation<typeof english> = {
     "rehearse-opening": {
       title: "Apprenez le début par cœur",
       evidence:
-        "{{count}} de vos {{totalCount}} hésitations sont venues au début, en {{opening}}. Préparez vos deux premières phrases.",
+        "{{count}} de vos {{totalCount}} hésitations sont survenues dès le début, en {{opening}}. Préparez vos deux premières phrases.",
     },
     "pause-instead": {
       title: "Remplacez « {{token}} » par un silence",
@@ -114,9 +119,8 @@ export const debrief: Translation<typeof english> = {
     },
     "drop-phrase": {
       title: "Dites-le sans « {{text}} »",
-      evidence_one: "Vous l’avez dit une fois. Sans cela, la même phrase a plus d’assurance.",
-      evidence_other:
-        "Vous l’avez dit {{count}} fois. Sans cela, les mêmes phrases ont plus d’assurance.",
+      evidence_one: "Cette formule a affaibli votre propos une fois. {{advice}}.",
+      evidence_other: "Cette formule a affaibli votre propos {{count}} fois. {{advice}}.",
     },
     "even-pace": {
       title: "Gardez un débit régulier",
@@ -133,7 +137,7 @@ export const debrief: Translation<typeof english> = {
         "Vous avez parlé {{speech}} sans pause. Arrêtez-vous deux secondes après votre meilleure phrase.",
     },
     "raise-difficulty": {
-      title: "Tentez une question plus dure",
+      title: "Corsez la question",
       evidence_zero: "Aucune hésitation en {{speech}}. Faites-en autant sur un sujet improvisé.",
       evidence_one: "Une seule hésitation en {{speech}}. Faites-en autant sur un sujet improvisé.",
       evidence_other:
@@ -155,8 +159,8 @@ export const debrief: Translation<typeof english> = {
     verdict: {
       unrated: "Avec les mots qui précèdent",
       low: "À ce rythme, c’est naturel",
-      moderate: "Assez pour se remarquer",
-      high: "Assez pour distraire",
+      moderate: "Assez pour qu’on les remarque",
+      high: "Assez pour distraire l’auditoire",
     },
     fluentRange: "Plus long passage fluide",
     wholeRange: "Écoutez comme c’est fluide",
@@ -168,6 +172,7 @@ export const debrief: Translation<typeof english> = {
     unit: "mots/min",
     unitName: "mots par minute",
     tooShort: "Dès 10 s de parole",
+    tooLittleTranscribed: "Trop peu de mots transcrits",
     verdict: { slow: "Lent", comfortable: "Confortable", fast: "Rapide" },
     summary: {
       steady: "{{verdict}} du début à la fin.",
@@ -184,7 +189,7 @@ export const debrief: Translation<typeof english> = {
     longest: "Jusqu’à {{length}}",
     none: "Rien au-delà de 1,5 s",
     empty: "Aucun silence n’a dépassé une seconde et demie.",
-    verdict: { natural: "durée naturelle", long: "longues dès 5 s" },
+    verdict: { natural: "durée naturelle", long: "visez moins de 5 s" },
     row: "{{length}} à {{time}}",
     precedingText: "après « …{{text}} »",
   },

@@ -11,7 +11,7 @@ export const transcription: Translation<typeof english> = {
   missing: {
     title: "Cette prise n’est pas transcrite",
     message:
-      "Le débit et les formules prudentes demandent une transcription. Elle se fait sur votre téléphone, à partir de l’enregistrement.",
+      "Le débit et les formules prudentes nécessitent une transcription. Elle se fait sur votre téléphone, à partir de l’enregistrement.",
   },
   empty: {
     title: "Aucun mot n’a été reconnu",
@@ -25,18 +25,18 @@ export const transcription: Translation<typeof english> = {
   "permission-undetermined": {
     title: "Autorisez la reconnaissance vocale",
     message:
-      "Le débit et les formules prudentes demandent une transcription. Elle se fait sur votre téléphone, et l’audio n’en sort jamais.",
+      "Le débit et les formules prudentes nécessitent une transcription. Elle se fait sur votre téléphone, et l’audio n’en sort jamais.",
     action: "Autoriser",
   },
   "permission-denied": {
     title: "Reconnaissance vocale désactivée",
     message:
-      "Le débit et les formules prudentes demandent une transcription. Activez Reconnaissance vocale pour Uhno dans les réglages. L’audio reste sur votre téléphone.",
+      "Le débit et les formules prudentes nécessitent une transcription. Activez Reconnaissance vocale pour Uhno dans les réglages. L’audio reste sur votre téléphone.",
   },
   "language-not-installed": {
     title: "Téléchargez {{language}}",
     message:
-      "Le débit et les formules prudentes demandent le module vocal du téléphone pour {{language}}. Une fois téléchargé, tout fonctionne hors ligne.",
+      "Le débit et les formules prudentes nécessitent le module vocal du téléphone pour {{language}}. Une fois téléchargé, tout fonctionne hors ligne.",
     action: "Télécharger",
   },
   downloading: {
@@ -53,6 +53,6 @@ export const transcription: Translation<typeof english> = {
   unsupported: {
     title: "Pas de transcription sur ce téléphone",
     message:
-      "Il ne transcrit pas {{language}} hors ligne, et Uhno n’envoie jamais votre audio. Une mise à jour du système peut y remédier. Hésitations et pauses fonctionnent sans.",
+      "Il ne transcrit pas {{language}} hors ligne, et Uhno n’envoie jamais votre audio. Une mise à jour du système peut y remédier. Les hésitations et les pauses restent détectées.",
   },
 };

@@ -1,10 +1,12 @@
 import { act, fireEvent, screen, within } from "@testing-library/react-native";
+import { AccessibilityInfo } from "react-native";
 
 import { createFakeAudio } from "@/dev/fakes/fakeHesitationModel";
 import type { FakeServices } from "@/dev/fakes/fakeServices";
 import { insertSampleSession } from "@/dev/samples/insertSampleSession";
 import { emitAudio, flushUpdates, pressButton, renderApp } from "@/dev/testing/renderApp";
 import { createTestServices } from "@/dev/testing/testServices";
+import * as findings from "@/src/domain/debrief/findings";
 import type { SessionDetail } from "@/src/domain/session";
 
 const CONSENT = { aiConsentAt: new Date(2027, 0, 4) };
@@ -111,6 +113,49 @@ describe("AI analysis", () => {
     expect(await screen.findByText(/The AI works from the transcript/)).toBeOnTheScreen();
   });
 
+  it("is not offered for a transcript of fillers alone", async () => {
+    await openDebrief({ words: [{ text: "Um.", startMs: 2000, endMs: 2500 }] });
+
+    expect(await screen.findByText(/there is nothing to rewrite/)).toBeOnTheScreen();
+  });
+
+  it("says beforehand that the transcript is partial", async () => {
+    await openDebrief({
+      segments: [
+        { startMs: 0, endMs: 12_000, status: "done" },
+        { startMs: 12_000, endMs: 30_000, status: "failed" },
+      ],
+    });
+
+    expect(await screen.findByText(/the AI would read only part/)).toBeOnTheScreen();
+  });
+
+  it("tells a screen reader when the result arrives", async () => {
+    let resolveRequest: (reply: unknown) => void;
+    services.aiCoach.requestAnalysis = () => new Promise((resolve) => (resolveRequest = resolve));
+    await openDebrief();
+    await pressButton("Analyze with AI");
+    await screen.findByText("Reading your transcript…");
+    jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+
+    await act(async () => resolveRequest({ pairs: [] }));
+    await screen.findByText("Nothing to improve");
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      "The analysis is ready",
+    );
+  });
+
+  it("does not recompute the debrief", async () => {
+    await openDebrief();
+    const analyzeSession = jest.spyOn(findings, "analyzeSession");
+
+    await pressButton("Analyze with AI");
+    await screen.findByText("You said");
+
+    expect(analyzeSession).not.toHaveBeenCalled();
+  });
+
   it("is unavailable in a build without an AI URL", async () => {
     services.aiCoach.setBehavior("unconfigured");
 
@@ -144,6 +189,15 @@ describe("live coach", () => {
     await pressButton("Stop");
 
     expect(within(await screen.findByTestId("coach-tips-card")).getByText(TIP)).toBeOnTheScreen();
+  });
+
+  it("shows as on in Settings at the free limit, since a purchase resumes it", async () => {
+    await renderApp(services, {
+      routes: [{ name: "Settings" }],
+      preferences: { ...CONSENT, liveCoachEnabled: true, liveCoachTalksUsed: 3 },
+    });
+
+    expect(screen.getByRole("switch", { name: "Live coach" })).toBeChecked();
   });
 
   it("opens the Paywall from Settings once the free sessions are used", async () => {

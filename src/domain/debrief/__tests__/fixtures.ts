@@ -34,6 +34,7 @@ export const createFindings = (overrides: Partial<AnalysisInput> = {}) => {
   return analyzeSession({
     language: "en",
     durationMs,
+    speechDurationMs: speechRange.endMs - speechRange.startMs,
     speechRange,
     hesitations: [],
     pauses: [],

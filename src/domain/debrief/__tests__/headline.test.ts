@@ -38,3 +38,15 @@ test("a few words in a long silence are neither praised nor compared", () => {
     rateChange: null,
   });
 });
+
+test("a rate that silence dilutes is not called the best", () => {
+  const findings = createFindings({
+    durationMs: 300_000,
+    speechRange: { startMs: 0, endMs: 15_000 },
+    hesitations: createHesitations([2000, 6000, 11_000]),
+  });
+  expect(selectHeadline(findings, createBaseline(4, 4))).toEqual({
+    kind: "mostly-silent",
+    rateChange: null,
+  });
+});

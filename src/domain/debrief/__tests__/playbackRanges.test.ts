@@ -1,4 +1,8 @@
-import { getHesitationRanges, getPauseRanges } from "@/src/domain/debrief/playbackRanges";
+import {
+  getHesitationRanges,
+  getPauseRanges,
+  getSentenceRanges,
+} from "@/src/domain/debrief/playbackRanges";
 
 import { createHesitations } from "./fixtures";
 
@@ -23,5 +27,11 @@ test("a long pause skips its silence after 5 s", () => {
   expect(getPauseRanges({ startMs: 10_000, lengthMs: 60_000 })).toEqual([
     { startMs: 7500, endMs: 15_000 },
     { startMs: 69_600, endMs: 71_500 },
+  ]);
+});
+
+test("a sentence plays with a margin on both sides", () => {
+  expect(getSentenceRanges({ startMs: 10_000, endMs: 14_000 })).toEqual([
+    { startMs: 9600, endMs: 14_400 },
   ]);
 });

@@ -32,7 +32,7 @@ describe("each tip carries its evidence", () => {
       { hesitations: SPREAD_HESITATIONS, words: createSpeech(90, 0, 60_000) },
     ],
     [
-      { kind: "drop-phrase", text: "I think", count: 2 },
+      { kind: "drop-phrase", phraseId: "iThink", text: "I think", count: 2 },
       {
         words: [
           ...createWords("I think it works and I think it scales"),

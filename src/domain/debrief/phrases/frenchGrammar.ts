@@ -90,6 +90,7 @@ export const FRENCH_GRAMMAR: Grammar = {
     "peut être _ *",
     "je trouve|imagine|espère _ que <subject>|<determiner>",
     "pense _ à mes|nos|vos|ses|ma|notre|votre|eux|lui|elle|ça",
+    "pense _ à mon ^avis|humble|sens",
     "ça|cela|il|on|qui _ peut être ^-|que",
     "<break>|<conjunction>|que <determiner> * _ peut être ^que",
     "un petit? peu _ de ^plus|toute|même|ailleurs|abord",

@@ -1,4 +1,7 @@
-import { COMMA, FULL_STOP, isPunctuation, normalizeText, SENTENCE_END, type Token } from "./tokens";
+import { memoizeByText } from "@/src/domain/debrief/memoize";
+import { normalizeText } from "@/src/domain/debrief/normalizeText";
+
+import { COMMA, FULL_STOP, getTokenText, isPunctuation, SENTENCE_END, type Token } from "./tokens";
 
 /*
  * A pattern is a list of slots separated by spaces. Each slot matches one token.
@@ -30,6 +33,8 @@ const BUILT_IN_CLASSES: WordClasses = {
   break: `${FULL_STOP} ${SENTENCE_END} ${COMMA}`,
 };
 
+const isClassName = (source: string): boolean => source === "*" || source.startsWith("<");
+
 const compileWordClass = (members: string | RegExp): TokenTest => {
   if (typeof members !== "string") {
     return (text) => members.test(text);
@@ -47,26 +52,26 @@ export const createPatternCompiler = (wordClasses: WordClasses) => {
   );
   classTests.set("*", (text) => !isPunctuation(text));
 
-  const compileAlternative = (source: string): TokenTest => {
-    const classTest = classTests.get(source);
-    if (!classTest && source.startsWith("<")) {
-      throw new Error(`Pattern uses the undefined word class ${source}.`);
+  const getClassTest = (name: string): TokenTest => {
+    const classTest = classTests.get(name);
+    if (!classTest) {
+      throw new Error(`Pattern uses the undefined word class ${name}.`);
     }
-    const expectedText = normalizeText(source);
-    return classTest ?? ((text) => text === expectedText);
+    return classTest;
   };
 
-  const compileSlot = (source: string): Slot => {
+  const compileSlot = memoizeByText((source): Slot => {
     const isNegated = source.startsWith("^");
-    const tests = source
-      .replace(/^\^|\?$/g, "")
-      .split("|")
-      .map(compileAlternative);
+    const alternatives = source.replace(/^\^|\?$/g, "").split("|");
+    const tests = [
+      compileWordClass(alternatives.filter((text) => !isClassName(text)).join(" ")),
+      ...alternatives.filter(isClassName).map(getClassTest),
+    ];
     return {
       accepts: (text) => tests.some((test) => test(text)) !== isNegated,
       isOptional: source.endsWith("?"),
     };
-  };
+  });
 
   const compilePattern = (source: string): Slot[] =>
     source.replaceAll("...", "*? *? *? *? *?").split(" ").filter(Boolean).map(compileSlot);
@@ -79,8 +84,9 @@ export const createPatternCompiler = (wordClasses: WordClasses) => {
   return { compilePattern, compileContext };
 };
 
-const getTokenText = (tokens: Token[], index: number): string =>
-  tokens[index]?.text ?? SENTENCE_END;
+/** Returns whether `slots` could match tokens whose first is the word `text`. */
+export const canStartWith = ([slot, ...nextSlots]: Slot[], text: string): boolean =>
+  slot === undefined || slot.accepts(text) || (slot.isOptional && canStartWith(nextSlots, text));
 
 /**
  * Matches `slots` from `startIndex`, skipping every punctuation mark but `SENTENCE_END`. Returns
@@ -103,26 +109,26 @@ export const matchPhrase = (slots: Slot[], tokens: Token[], startIndex: number):
   return matchFrom(0, startIndex);
 };
 
-/** Returns whether the tokens on both sides of `range` match `context`, punctuation included. */
-export const matchContext = (context: Context, tokens: Token[], range: TokenRange): boolean => {
-  const matchFrom = (
-    slots: Slot[],
-    slotIndex: number,
-    tokenIndex: number,
-    step: number,
-  ): boolean => {
-    if (slotIndex === slots.length) {
-      return true;
-    }
-    const { accepts, isOptional } = slots[slotIndex];
-    return (
-      (accepts(getTokenText(tokens, tokenIndex)) &&
-        matchFrom(slots, slotIndex + 1, tokenIndex + step, step)) ||
-      (isOptional && matchFrom(slots, slotIndex + 1, tokenIndex, step))
-    );
-  };
+/** Matches `slots` from `slotIndex` on, moving through `tokens` by `step`. */
+const matchSlots = (
+  slots: Slot[],
+  slotIndex: number,
+  tokens: Token[],
+  tokenIndex: number,
+  step: 1 | -1,
+): boolean => {
+  if (slotIndex === slots.length) {
+    return true;
+  }
+  const { accepts, isOptional } = slots[slotIndex];
   return (
-    matchFrom(context.before, 0, range.startIndex - 1, -1) &&
-    matchFrom(context.after, 0, range.endIndex, 1)
+    (accepts(getTokenText(tokens, tokenIndex)) &&
+      matchSlots(slots, slotIndex + 1, tokens, tokenIndex + step, step)) ||
+    (isOptional && matchSlots(slots, slotIndex + 1, tokens, tokenIndex, step))
   );
 };
+
+/** Returns whether the tokens on both sides of `range` match `context`, punctuation included. */
+export const matchContext = (context: Context, tokens: Token[], range: TokenRange): boolean =>
+  matchSlots(context.before, 0, tokens, range.startIndex - 1, -1) &&
+  matchSlots(context.after, 0, tokens, range.endIndex, 1);

@@ -1,8 +1,11 @@
+import { memoizeByText } from "@/src/domain/debrief/memoize";
+import { normalizeText } from "@/src/domain/debrief/normalizeText";
 import type { Language } from "@/src/domain/language";
 import type { Word } from "@/src/domain/session";
 
 import type { Grammar, PhraseCatalog, PhraseDefinition } from "./catalog";
 import {
+  canStartWith,
   type Context,
   createPatternCompiler,
   matchContext,
@@ -10,7 +13,14 @@ import {
   type Slot,
   type TokenRange,
 } from "./patterns";
-import { FULL_STOP, normalizeText, SENTENCE_END, type Token, tokenizeWords } from "./tokens";
+import {
+  FULL_STOP,
+  getTokenText,
+  isPunctuation,
+  SENTENCE_END,
+  type Token,
+  tokenizeWords,
+} from "./tokens";
 
 export type PhraseMatch<Id> = { id: Id; tokens: Token[] };
 
@@ -26,14 +36,21 @@ type Candidate<Id> = {
 const matchAnyContext = (contexts: Context[], tokens: Token[], range: TokenRange): boolean =>
   contexts.some((context) => matchContext(context, tokens, range));
 
-const indexByFirstToken = <Id>(candidates: Candidate<Id>[]): Map<string, Candidate<Id>[]> => {
-  const index = new Map<string, Candidate<Id>[]>();
+/** Indexes `candidates` by their first token, then by their second: dozens start with "i". */
+const createCandidateIndex = <Id>(candidates: Candidate<Id>[]) => {
+  const groups = new Map<string, Candidate<Id>[]>();
   for (const candidate of candidates) {
-    for (const text of candidate.firstTokens) {
-      index.set(text, [...(index.get(text) ?? []), candidate]);
+    for (const firstText of candidate.firstTokens) {
+      groups.set(firstText, [...(groups.get(firstText) ?? []), candidate]);
     }
   }
-  return index;
+  const createFilter = (group: Candidate<Id>[]) =>
+    memoizeByText((secondText) =>
+      isPunctuation(secondText)
+        ? group
+        : group.filter(({ slots }) => canStartWith(slots.slice(1), secondText)),
+    );
+  return new Map([...groups].map(([firstText, group]) => [firstText, createFilter(group)]));
 };
 
 /** Compiles a catalog into a function that finds its cautious uses in one pass over the words. */
@@ -62,7 +79,7 @@ export const createPhraseMatcher = <Id extends string>(
     }));
   };
 
-  const candidatesByFirstToken = indexByFirstToken(
+  const candidateIndex = createCandidateIndex(
     (Object.keys(catalog) as Id[]).flatMap((id) =>
       [catalog[id]]
         .flat()
@@ -71,22 +88,25 @@ export const createPhraseMatcher = <Id extends string>(
   );
 
   /** A full stop that matches neither list stays: it ends a context, but a phrase can span it. */
-  const resolveFullStops = (tokens: Token[]): Token[] =>
-    tokens.flatMap((token, index) => {
-      if (token.text !== FULL_STOP) {
-        return token;
-      }
-      const range = { startIndex: index, endIndex: index + 1 };
-      if (matchAnyContext(sentenceEndContexts, tokens, range)) {
-        return { ...token, text: SENTENCE_END };
-      }
-      return matchAnyContext(segmentCutContexts, tokens, range) ? [] : token;
-    });
+  const resolveFullStops = (tokens: Token[]): Token[] => {
+    const isFullStopIn = (contexts: Context[], index: number) =>
+      tokens[index].text === FULL_STOP &&
+      matchAnyContext(contexts, tokens, { startIndex: index, endIndex: index + 1 });
+    return tokens
+      .map((token, index) =>
+        isFullStopIn(sentenceEndContexts, index) ? { ...token, text: SENTENCE_END } : token,
+      )
+      .filter(({ text }, index) => text !== FULL_STOP || !isFullStopIn(segmentCutContexts, index));
+  };
 
   const findLongestMatch = (tokens: Token[], startIndex: number): PhraseMatch<Id> | null => {
+    const getCandidates = candidateIndex.get(tokens[startIndex].text);
+    if (!getCandidates) {
+      return null;
+    }
     let longestMatch: PhraseMatch<Id> | null = null;
     let longestEndIndex = startIndex;
-    for (const { id, slots, rules } of candidatesByFirstToken.get(tokens[startIndex].text) ?? []) {
+    for (const { id, slots, rules } of getCandidates(getTokenText(tokens, startIndex + 1))) {
       const endIndex = matchPhrase(slots, tokens, startIndex);
       if (endIndex === null || endIndex <= longestEndIndex) {
         continue;
