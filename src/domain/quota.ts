@@ -37,6 +37,12 @@ export const resolveUsageWeek = (storedWeek: UsageWeek | null, now: Date): Usage
 export const getRemainingQuotaMs = (storedWeek: UsageWeek | null, now: Date): number =>
   Math.max(0, WEEKLY_QUOTA_MS - resolveUsageWeek(storedWeek, now).listenedMs);
 
+/** Rounds down to a minute or, in the last minute, up to a second, so that only 0 reads as none. */
+export const roundRemainingQuotaMs = (remainingMs: number): number => {
+  const seconds = Math.ceil(remainingMs / 1000);
+  return (seconds < 60 ? seconds : seconds - (seconds % 60)) * 1000;
+};
+
 export const addUsage = (
   storedWeek: UsageWeek | null,
   durationMs: number,

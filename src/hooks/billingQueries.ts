@@ -1,4 +1,4 @@
-import { useMutation, useQuery } from "@tanstack/react-query";
+import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 
 import { type Entitlement, isEntitlementActive } from "@/src/domain/entitlement";
 
@@ -29,13 +29,23 @@ export const useProducts = () => {
   return useQuery({ queryKey: ["products"], queryFn: () => billing.getProducts() });
 };
 
-export const usePurchase = () => {
+export const usePurchase = (onPurchased: () => void) => {
   const { billing } = useDependencies().services;
+  const queryClient = useQueryClient();
   const cacheEntitlement = useCacheEntitlement();
-  return useMutation({
+  const mutationKey = ["purchase"];
+  const { mutate, isPending, error, reset } = useMutation({
+    mutationKey,
     mutationFn: (productId: string) => billing.purchase(productId),
     onSuccess: cacheEntitlement,
   });
+
+  const purchaseProduct = (productId: string) => {
+    // The second press of a double tap can arrive before `isPending` has disabled the button.
+    if (queryClient.isMutating({ mutationKey }) === 0)
+      mutate(productId, { onSuccess: onPurchased });
+  };
+  return { purchaseProduct, isPending, error, reset };
 };
 
 export const useRestorePurchases = () => {

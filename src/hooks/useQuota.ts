@@ -1,15 +1,18 @@
 import { useEffect } from "react";
 
-import { getQuotaResetDate, getRemainingQuotaMs } from "@/src/domain/quota";
+import { getQuotaResetDate, getRemainingQuotaMs, roundRemainingQuotaMs } from "@/src/domain/quota";
 
 import { useDependencies } from "./useDependencies";
 import { useTimeDependentValue } from "./useTimeDependentValue";
 
-/** Returns the free tier's listening time, whether or not the user is on it. */
+/**
+ * Returns the free tier's listening time, whether or not the user is on it. `remainingMs` is
+ * rounded as it is shown, so that Home does not render at each write of a running session.
+ */
 export const useQuota = (): { remainingMs: number; resetDate: Date } => {
   const { quotaTracker } = useDependencies();
   const remainingMs = useTimeDependentValue(({ usageWeek }, now) =>
-    getRemainingQuotaMs(usageWeek, now),
+    roundRemainingQuotaMs(getRemainingQuotaMs(usageWeek, now)),
   );
   const resetTimeMs = useTimeDependentValue(({ usageWeek }, now) =>
     getQuotaResetDate(usageWeek, now).getTime(),

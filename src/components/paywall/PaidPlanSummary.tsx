@@ -4,15 +4,18 @@ import { Button } from "@/src/components/ui/Button";
 import { Notice } from "@/src/components/ui/Notice";
 import type { Entitlement } from "@/src/domain/entitlement";
 
+import { PaywallBenefits } from "./PaywallBenefits";
+import { PaywallLayout } from "./PaywallLayout";
 import { usePaidPlanText } from "./usePaidPlanText";
 
-type Props = { entitlement: Entitlement; onDone: () => void };
+type Props = { entitlement: Entitlement; wasRestored: boolean; onDone: () => void };
 
-export const PaidPlanSummary = ({ entitlement, onDone }: Props) => {
-  const { t } = useTranslation();
+export const PaidPlanSummary = ({ entitlement, wasRestored, onDone }: Props) => {
+  const { t } = useTranslation(["paywall", "common"]);
   const { title, description } = usePaidPlanText(entitlement);
   return (
-    <>
+    <PaywallLayout mainAction={<Button label={t("common:done")} onPress={onDone} />}>
+      <PaywallBenefits title={t(wasRestored ? "outcomes.restored.title" : "paid.title")} />
       <Notice
         icon="circle-check"
         tone="positive"
@@ -20,7 +23,6 @@ export const PaidPlanSummary = ({ entitlement, onDone }: Props) => {
         message={description}
         testID="paid-plan"
       />
-      <Button label={t("done")} onPress={onDone} />
-    </>
+    </PaywallLayout>
   );
 };

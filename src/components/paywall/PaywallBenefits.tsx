@@ -36,11 +36,13 @@ export const PaywallBenefits = ({ title, subtitle }: Props) => {
           {subtitle}
         </AppText>
       )}
-      <View style={styles.benefits}>
+      <View style={[styles.benefits, isCompact && styles.compactBenefits]}>
         {benefits.map((benefit) => (
           <View key={benefit} style={styles.benefit}>
             <Icon name="check" size={16} color="positive" />
-            <AppText style={styles.benefitText}>{t(`benefits.${benefit}`)}</AppText>
+            <AppText variant={isCompact ? "callout" : "body"} style={styles.benefitText}>
+              {t(`benefits.${benefit}`)}
+            </AppText>
           </View>
         ))}
       </View>
@@ -54,10 +56,10 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
     gap: 4,
-    paddingBottom: 4,
   },
   title: { maxWidth: 300 },
   benefits: { maxWidth: "100%", gap: 8, marginTop: 10 },
+  compactBenefits: { gap: 2, marginTop: 4 },
   benefit: { flexDirection: "row", alignItems: "center", gap: 10 },
   benefitText: { flexShrink: 1 },
 });

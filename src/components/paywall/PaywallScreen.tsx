@@ -2,35 +2,39 @@ import { useTranslation } from "react-i18next";
 
 import type { ScreenProps } from "@/src/components/navigation/routes";
 import { Button } from "@/src/components/ui/Button";
-import { Screen } from "@/src/components/ui/Screen";
-import { ScreenHeader } from "@/src/components/ui/ScreenHeader";
 import { useActiveEntitlement, usePurchase, useRestorePurchases } from "@/src/hooks/billingQueries";
 import { PurchaseCancelledError } from "@/src/services/billing/billing";
-import { useColors } from "@/src/theme/theme";
 
-import { LegalLinks } from "./LegalLinks";
 import { PaidPlanSummary } from "./PaidPlanSummary";
 import { PaywallBenefits } from "./PaywallBenefits";
+import { PaywallLayout } from "./PaywallLayout";
 import { ProductPicker } from "./ProductPicker";
+import { PurchaseButton } from "./PurchaseButton";
 import { getPurchaseOutcome, getRestoreOutcome } from "./storeOutcome";
 import { StoreOutcomeSheet } from "./StoreOutcomeSheet";
 import { usePaywallReasonText } from "./usePaywallReasonText";
+import { useProductSelection } from "./useProductSelection";
 
 export const PaywallScreen = ({ navigation, route }: ScreenProps<"Paywall">) => {
-  const { t } = useTranslation("paywall");
-  const colors = useColors();
+  const { t } = useTranslation(["paywall", "common"]);
   const reasonText = usePaywallReasonText(route.params.reason);
   const entitlement = useActiveEntitlement();
-  const purchase = usePurchase();
-  const restore = useRestorePurchases();
-  const restoreOutcome = getRestoreOutcome(restore);
-
+  const selection = useProductSelection();
   const closePaywall = () => navigation.goBack();
-  const closeRestoreOutcome = () => {
-    restore.reset();
-    if (restoreOutcome === "restored") closePaywall();
-  };
+  const purchase = usePurchase(closePaywall);
+  const restore = useRestorePurchases();
 
+  if (entitlement !== null) {
+    return (
+      <PaidPlanSummary
+        entitlement={entitlement}
+        wasRestored={!restore.isIdle}
+        onDone={closePaywall}
+      />
+    );
+  }
+
+  const { selectedProduct, isLoading, reloadProducts } = selection;
   const restoreButton = (
     <Button
       variant="link"
@@ -41,32 +45,29 @@ export const PaywallScreen = ({ navigation, route }: ScreenProps<"Paywall">) => 
       testID="paywall-restore"
     />
   );
+  const mainButton = selectedProduct ? (
+    <PurchaseButton
+      product={selectedProduct}
+      isPurchasing={purchase.isPending}
+      isDisabled={restore.isPending}
+      wasCancelled={purchase.error instanceof PurchaseCancelledError}
+      onPress={() => purchase.purchaseProduct(selectedProduct.id)}
+    />
+  ) : (
+    <Button
+      variant={isLoading ? "neutral" : "accent"}
+      label={t(isLoading ? "loadingPrices" : "common:retry")}
+      isBusy={isLoading}
+      onPress={reloadProducts}
+    />
+  );
 
   return (
-    <Screen
-      backgroundColor={colors.card}
-      header={<ScreenHeader leading="close" trailing={entitlement === null && restoreButton} />}
-      testID="paywall-screen"
-    >
-      {entitlement === null ? (
-        <>
-          <PaywallBenefits title={t("title")} subtitle={reasonText} />
-          <ProductPicker
-            isPurchasing={purchase.isPending}
-            isDisabled={restore.isPending}
-            wasCancelled={purchase.error instanceof PurchaseCancelledError}
-            onPurchase={(productId) => purchase.mutate(productId, { onSuccess: closePaywall })}
-          />
-        </>
-      ) : (
-        <>
-          <PaywallBenefits title={t("paid.title")} />
-          <PaidPlanSummary entitlement={entitlement} onDone={closePaywall} />
-        </>
-      )}
-      <LegalLinks />
+    <PaywallLayout headerAction={restoreButton} mainAction={mainButton}>
+      <PaywallBenefits title={t("title")} subtitle={reasonText} />
+      <ProductPicker selection={selection} isPurchasing={purchase.isPending} />
       <StoreOutcomeSheet outcome={getPurchaseOutcome(purchase)} onClose={purchase.reset} />
-      <StoreOutcomeSheet outcome={restoreOutcome} onClose={closeRestoreOutcome} />
-    </Screen>
+      <StoreOutcomeSheet outcome={getRestoreOutcome(restore)} onClose={restore.reset} />
+    </PaywallLayout>
   );
 };

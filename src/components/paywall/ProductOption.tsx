@@ -4,10 +4,13 @@ import { View } from "react-native";
 import { AppText } from "@/src/components/ui/AppText";
 import { Icon } from "@/src/components/ui/Icon";
 import { Touchable } from "@/src/components/ui/Touchable";
+import { useIsCompactHeight } from "@/src/components/ui/useIsCompactHeight";
 import type { Product } from "@/src/services/billing/billing";
 import { createThemedStyles, LAYOUT } from "@/src/theme/theme";
 
 import { useProductText } from "./useProductText";
+
+export const OPTION_HEIGHT = { regular: 70, compact: 58 };
 
 type Props = {
   product: Product;
@@ -26,6 +29,7 @@ export const ProductOption = ({
 }: Props) => {
   const { t } = useTranslation("paywall");
   const styles = useStyles();
+  const isCompact = useIsCompactHeight();
   const { name, detail, price, priceWithPeriod } = useProductText(product);
   const description =
     savingsPercent === null ? detail : t("detailWithSavings", { detail, percent: savingsPercent });
@@ -36,7 +40,11 @@ export const ProductOption = ({
       aria-label={`${name}, ${priceWithPeriod}, ${description}`}
       disabled={isDisabled}
       onPress={onSelect}
-      style={[styles.option, isSelected && styles.selectedOption]}
+      style={[
+        styles.option,
+        isCompact && styles.compactOption,
+        isSelected && styles.selectedOption,
+      ]}
       testID={`product-${product.kind}`}
     >
       <View style={[styles.radio, isSelected && styles.selectedRadio]}>
@@ -57,7 +65,7 @@ export const ProductOption = ({
 
 const useStyles = createThemedStyles((colors) => ({
   option: {
-    minHeight: 70,
+    minHeight: OPTION_HEIGHT.regular,
     flexDirection: "row",
     alignItems: "center",
     gap: 14,
@@ -67,6 +75,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderWidth: 2,
     borderColor: colors.track,
   },
+  compactOption: { minHeight: OPTION_HEIGHT.compact, paddingVertical: 5 },
   selectedOption: { borderColor: colors.accent, backgroundColor: colors.accentTint },
   radio: {
     width: 22,

@@ -1,9 +1,9 @@
-import { millisecondsInMinute } from "date-fns/constants";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { AppText } from "@/src/components/ui/AppText";
 import { WEEKLY_QUOTA_MS } from "@/src/domain/quota";
+import { MS_PER_MINUTE } from "@/src/domain/rate";
 import { useActiveEntitlement } from "@/src/hooks/billingQueries";
 import { useQuota } from "@/src/hooks/useQuota";
 import { createThemedStyles } from "@/src/theme/theme";
@@ -20,10 +20,10 @@ export const QuotaIndicator = () => {
   const resetText = useQuotaResetText(resetDate);
   if (entitlement !== null) return null;
 
-  const minutes = Math.floor(remainingMs / millisecondsInMinute);
+  const minutes = Math.floor(remainingMs / MS_PER_MINUTE);
   const getRemainingText = () => {
     if (remainingMs === 0) return t("quota.noneLeft");
-    if (minutes === 0) return t("quota.secondsLeft", { seconds: Math.ceil(remainingMs / 1000) });
+    if (minutes === 0) return t("quota.secondsLeft", { seconds: remainingMs / 1000 });
     return t("quota.minutesLeft", { minutes });
   };
 

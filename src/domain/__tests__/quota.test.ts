@@ -6,6 +6,7 @@ import {
   getQuotaResetDate,
   getRemainingQuotaMs,
   resolveUsageWeek,
+  roundRemainingQuotaMs,
 } from "@/src/domain/quota";
 
 const DAY_MS = 86_400_000;
@@ -194,5 +195,18 @@ describe("weekly quota properties", () => {
       }),
       PARAMETERS,
     );
+  });
+});
+
+describe("the remaining time as shown", () => {
+  it.each([
+    [600_000, 600_000],
+    [598_000, 540_000],
+    [541_000, 540_000],
+    [44_200, 45_000],
+    [1, 1000],
+    [0, 0],
+  ])("rounds %i ms to %i ms", (remainingMs, expectedMs) => {
+    expect(roundRemainingQuotaMs(remainingMs)).toBe(expectedMs);
   });
 });

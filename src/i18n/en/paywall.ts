@@ -39,6 +39,7 @@ export const paywall = {
   },
   detailWithSavings: "{{detail}} · save\u00A0{{percent}}%",
   continue: "Continue · {{price}}",
+  loadingPrices: "Loading prices…",
   purchasing: "Waiting for the store…",
   cancelled: "Purchase cancelled. You weren’t charged.",
   restore: "Restore",

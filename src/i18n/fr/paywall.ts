@@ -7,15 +7,15 @@ export const paywall: Translation<typeof english> = {
     secondsLeft: "Encore {{seconds}}\u00A0s",
     noneLeft: "Temps épuisé",
     thisWeek: "cette semaine",
-    resetDay: "Vos {{minutes}}\u00A0min gratuites reviennent lundi ({{date}}).",
+    resetDay: "Lundi {{date}}, vous retrouverez vos {{minutes}}\u00A0min\u00A0gratuites.",
   },
-  title: "Répétez sans limites",
+  title: "Répétez sans limite",
   reasons: {
     analysis: "Vous avez utilisé vos {{total}}\u00A0analyses IA gratuites.",
     liveCoach: "Vous avez utilisé vos {{total}}\u00A0prises gratuites avec le coach en direct.",
   },
   benefits: {
-    listening: "Une écoute illimitée",
+    listening: "Un temps d’écoute illimité",
     analysis: "Une analyse IA de chaque prise",
     liveCoach: "Le coach en direct à volonté",
   },
@@ -25,13 +25,13 @@ export const paywall: Translation<typeof english> = {
       name: "Annuel",
       detail: "{{monthlyPrice}} par mois",
       price: "{{price}} par an",
-      renewal: "Renouvelé chaque année, sauf résiliation dans votre compte de la boutique.",
+      renewal: "Renouvelé chaque année, sauf résiliation dans les abonnements du téléphone.",
     },
     monthly: {
       name: "Mensuel",
       detail: "Sans engagement",
       price: "{{price}} par mois",
-      renewal: "Renouvelé chaque mois, sauf résiliation dans votre compte de la boutique.",
+      renewal: "Renouvelé chaque mois, sauf résiliation dans les abonnements du téléphone.",
     },
     lifetime: {
       name: "À vie",
@@ -42,6 +42,7 @@ export const paywall: Translation<typeof english> = {
   },
   detailWithSavings: "{{detail}} · −{{percent}}\u00A0%",
   continue: "Continuer · {{price}}",
+  loadingPrices: "Chargement des prix…",
   purchasing: "En attente de la boutique…",
   cancelled: "Achat annulé. Rien n’a été débité.",
   restore: "Restaurer",
@@ -59,7 +60,7 @@ export const paywall: Translation<typeof english> = {
     "restore-failed": {
       title: "Vos achats n’ont pas pu être restaurés",
       message:
-        "Votre formule n’a pas changé. Vérifiez que votre compte de la boutique est connecté, puis réessayez.",
+        "Votre formule n’a pas changé. Connectez-vous à la boutique de votre téléphone, puis réessayez.",
     },
     "purchase-failed": {
       title: "L’achat n’a pas abouti",
@@ -76,7 +77,7 @@ export const paywall: Translation<typeof english> = {
     planName: "Uhno Pro · {{name}}",
     lifetime: "À vous pour toujours. Rien à renouveler ni à résilier.",
     subscription:
-      "Payé jusqu’au {{date}}, puis renouvelé, sauf résiliation dans votre compte de la boutique.",
+      "Payé jusqu’au {{date}}, puis renouvelé, sauf résiliation dans les abonnements du téléphone.",
   },
   privacy: "Confidentialité",
   terms: {

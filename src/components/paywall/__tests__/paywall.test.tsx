@@ -1,7 +1,8 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen, within } from "@testing-library/react-native";
+import { Dimensions, ScrollView } from "react-native";
 
 import type { FakeServices } from "@/dev/fakes/fakeServices";
-import { pressButton, renderApp } from "@/dev/testing/renderApp";
+import { flushUpdates, pressButton, renderApp } from "@/dev/testing/renderApp";
 import { createTestServices } from "@/dev/testing/testServices";
 import { type Entitlement, FREE_ENTITLEMENT } from "@/src/domain/entitlement";
 import { createUnavailableBilling } from "@/src/services/billing/unavailableBilling";
@@ -17,6 +18,10 @@ const openHome = (listenedMs: number) =>
 
 beforeEach(() => {
   services = createTestServices();
+});
+
+afterEach(() => {
+  jest.restoreAllMocks();
 });
 
 describe("quota indicator", () => {
@@ -98,9 +103,44 @@ describe("Paywall", () => {
     await openPaywall();
 
     await pressButton("Restore");
-    await pressButton("Got it");
+    await pressButton("Done");
 
     expect(screen.getByRole("button", { name: "Start" })).toBeOnTheScreen();
+  });
+
+  it("reports a restore without a sheet, which iOS cannot dismiss with its screen", async () => {
+    await services.billing.purchase("yearly");
+    await services.billing.deleteReceipt();
+    await openPaywall();
+
+    await pressButton("Restore");
+
+    expect(screen.getByRole("heading", { name: "Purchase restored" })).toBeOnTheScreen();
+    expect(screen.queryByTestId("store-outcome")).toBeNull();
+  });
+
+  it("keeps Continue outside the scrolling content on a small phone", async () => {
+    jest
+      .spyOn(Dimensions, "get")
+      .mockReturnValue({ width: 320, height: 568, scale: 2, fontScale: 1 });
+    await openPaywall();
+    await screen.findByRole("button", { name: /^Continue/ });
+
+    const content = within(screen.getByTestId("paywall-screen")).UNSAFE_getByType(ScrollView);
+
+    expect(within(content).queryByRole("button", { name: /^Continue/ })).toBeNull();
+  });
+
+  it("starts one purchase for a double tap", async () => {
+    await openPaywall();
+    const purchase = jest.spyOn(services.billing, "purchase");
+    const button = await screen.findByRole("button", { name: /^Continue/ });
+
+    fireEvent.press(button);
+    fireEvent.press(button);
+    await flushUpdates();
+
+    expect(purchase).toHaveBeenCalledTimes(1);
   });
 
   it("reports the store as unavailable in a build without a store adapter", async () => {
