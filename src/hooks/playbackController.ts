@@ -17,6 +17,11 @@ export type PlaybackController = ReturnType<typeof createPlaybackController>;
 
 type Dependencies = Pick<Services, "audioPlayer"> & { audioPath: string };
 
+const START_TOLERANCE_MS = 1000;
+
+const isNearStart = ({ startMs }: TimeRange, positionMs: number) =>
+  Math.abs(positionMs - startMs) <= START_TOLERANCE_MS;
+
 /** Plays one audio file. The file is loaded by the first request to play, never earlier. */
 export const createPlaybackController = ({ audioPlayer, audioPath }: Dependencies) => {
   const store = createStore<PlaybackState>(() => ({
@@ -49,8 +54,8 @@ export const createPlaybackController = ({ audioPlayer, audioPath }: Dependencie
   };
 
   const handleStatus = ({ positionMs, isPlaying }: PlaybackStatus): void => {
-    // A player reports its old position while it seeks, and "not playing" while it buffers.
-    if (phase === "starting" && isPlaying) {
+    // A player reports "not playing" while it buffers, and its old position even after a seek.
+    if (phase === "starting" && isPlaying && isNearStart(remainingRanges[0], positionMs)) {
       phase = "playing";
     }
     if (phase !== "playing") {

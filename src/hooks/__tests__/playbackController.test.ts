@@ -68,6 +68,7 @@ describe("createPlaybackController", () => {
     controller.playRanges(RANGES, "pauses");
     await flushPromises();
 
+    emitStatus(1000);
     emitStatus(2050);
     await flushPromises();
 
@@ -80,6 +81,7 @@ describe("createPlaybackController", () => {
     controller.playRanges([RANGES[0]], "pauses");
     await flushPromises();
 
+    emitStatus(1000);
     emitStatus(2050);
 
     expect(playback.pause).toHaveBeenCalledTimes(1);
@@ -95,6 +97,18 @@ describe("createPlaybackController", () => {
     emitStatus(50_100);
 
     expect(controller.store.getState().positionMs).toBe(1000);
+  });
+
+  it("ignores the old position that arrives after a seek has finished", async () => {
+    const { controller, emitStatus } = createController();
+    controller.playFrom(50_000);
+    await flushPromises();
+    controller.playRanges([RANGES[0]], "pauses");
+    await flushPromises();
+
+    emitStatus(50_100);
+
+    expect(controller.store.getState()).toMatchObject({ isPlaying: true, positionMs: 1000 });
   });
 
   it("stays playing while the player buffers", async () => {
