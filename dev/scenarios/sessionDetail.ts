@@ -68,6 +68,15 @@ export const sessionDetailScenarios: Scenarios = {
   "session-detail-no-speech": createScenario({
     overrides: { speechRange: null, durationMs: 31_000 },
   }),
+  "session-detail-test": createScenario({
+    overrides: { isTest: true, durationMs: 60_000, hesitationCount: 4, testScore: 80 },
+  }),
+  "session-detail-playback-failure": createScenario({
+    async act({ services, press }) {
+      services.audioPlayer.load = () => Promise.reject(new Error("Cannot decode the file."));
+      await press("toggle-playback");
+    },
+  }),
   "session-detail-one-hour": createScenario({ overrides: ONE_HOUR, act: seekLateInSession }),
   "session-detail-one-hour-transcript": createScenario({
     overrides: ONE_HOUR,

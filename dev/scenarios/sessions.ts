@@ -72,6 +72,7 @@ export const sessionsScenarios: Scenarios = {
     { sensitivity: 80, hesitationCount: 15 },
     { language: "fr", endReason: "recovered" },
     { language: "en", title: "Quarterly results for the board, with the “hard” questions 🎤" },
+    { hesitationCount: 0, durationMs: 64_000, speechDurationMs: 400 },
     { speechRange: null, durationMs: 31_000 },
     { durationMs: 7000, hesitationCount: 1 },
   ]),

@@ -25,13 +25,27 @@ export const getHesitationCursor = (
 ): HesitationCursor => {
   const reachedCount = hesitations.filter(({ offsetMs }) => offsetMs < positionMs).length;
   const index = Math.max(reachedCount - 1, selectedIndex ?? -1);
-  const toValidIndex = (candidate: number) => (candidate in hesitations ? candidate : null);
-  // As in a music player, "previous" first replays the current item once it is well past.
-  const isWellPast = index >= 0 && positionMs > hesitations[index].offsetMs + HESITATION_PREROLL_MS;
+  const toValidIndex = (candidate: number) =>
+    candidate >= 0 && candidate < hesitations.length ? candidate : null;
+  // As in a music player, "previous" replays the current item once it is well past. The first
+  // has no predecessor, so it can be replayed at once.
+  const replayDelayMs = index === 0 ? 0 : HESITATION_PREROLL_MS;
+  const replaysCurrent = index >= 0 && positionMs > hesitations[index].offsetMs + replayDelayMs;
 
   return {
-    previousIndex: toValidIndex(isWellPast ? index : index - 1),
+    previousIndex: toValidIndex(replaysCurrent ? index : index - 1),
     currentIndex: toValidIndex(index),
     nextIndex: toValidIndex(index + 1),
   };
+};
+
+/** Returns the index of the hesitation closest to `timeMs`, or null beyond `maxDistanceMs`. */
+export const findNearestHesitationIndex = (
+  hesitations: Pick<Hesitation, "offsetMs">[],
+  timeMs: number,
+  maxDistanceMs: number,
+): number | null => {
+  const distancesMs = hesitations.map(({ offsetMs }) => Math.abs(offsetMs - timeMs));
+  const minDistanceMs = Math.min(...distancesMs);
+  return minDistanceMs <= maxDistanceMs ? distancesMs.indexOf(minDistanceMs) : null;
 };

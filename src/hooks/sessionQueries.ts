@@ -123,8 +123,7 @@ export const useDeleteSession = () => {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (session: Session) => sessionRepository.deleteSession(session),
-    // Not awaited, so that the caller leaves the session's screen before it reloads as missing.
-    onSettled: (_result, _error, session) => void invalidateSessionQueries(queryClient, session.id),
+    onSettled: (_result, _error, session) => invalidateSessionQueries(queryClient, session.id),
   });
 };
 

@@ -4,6 +4,9 @@ import { insertSampleSession } from "@/dev/samples/insertSampleSession";
 import { pressButton, renderApp } from "@/dev/testing/renderApp";
 import { createTestServices } from "@/dev/testing/testServices";
 
+// FlashList sets state in an animation frame, which real timers would run outside `act`.
+jest.useFakeTimers();
+
 describe("acceptance check 9: waveform navigation", () => {
   it("plays from 3 s before the second hesitation after two taps on next", async () => {
     const services = createTestServices();

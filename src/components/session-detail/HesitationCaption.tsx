@@ -2,21 +2,23 @@ import { useTranslation } from "react-i18next";
 import { useWindowDimensions } from "react-native";
 
 import { AppText } from "@/src/components/ui/AppText";
+import { isWaveformWindowed } from "@/src/domain/waveform";
 import { formatDuration } from "@/src/i18n/formatters";
 import type { SessionOverview } from "@/src/storage/sessionRepository";
 
-/** On a narrower screen, body text would wrap for some hesitations and move the buttons. */
-const MIN_WIDTH_FOR_BODY_TEXT = 375;
+/** At font scale 1. A caption that wrapped for only some hesitations would move the buttons. */
+const MIN_SINGLE_LINE_WIDTH = 375;
 
 type Props = { session: SessionOverview; currentIndex: number | null };
 
 export const HesitationCaption = ({
-  session: { hesitations, speechRange },
+  session: { durationMs, hesitations, speechRange },
   currentIndex,
 }: Props) => {
   const { t } = useTranslation("sessionDetail");
-  const variant = useWindowDimensions().width < MIN_WIDTH_FOR_BODY_TEXT ? "callout" : "body";
+  const { width, fontScale } = useWindowDimensions();
   const count = hesitations.length;
+  const fitsOneLine = width / fontScale >= MIN_SINGLE_LINE_WIDTH && !isWaveformWindowed(durationMs);
 
   if (count === 0) {
     return (
@@ -37,11 +39,10 @@ export const HesitationCaption = ({
         ];
 
   return (
-    <AppText variant={variant} isCentered testID="hesitation-caption">
-      <AppText variant={variant} weight="bold">
-        {title}
-      </AppText>{" "}
-      · {description}
+    <AppText isCentered testID="hesitation-caption">
+      <AppText weight="bold">{title}</AppText>
+      {fitsOneLine ? " · " : "\n"}
+      {description}
     </AppText>
   );
 };

@@ -36,6 +36,7 @@ export const ParagraphRow = ({ session, paragraph, player }: Props) => {
       item.kind === "hesitation" ? playHesitation(item.hesitationIndex) : playFrom(item.startMs),
     [playFrom, playHesitation],
   );
+  const playParagraph = () => playFrom(session.words[paragraph.startWordIndex].startMs);
   const getSpokenText = (item: TranscriptItem) => {
     switch (item.kind) {
       case "word":
@@ -53,9 +54,12 @@ export const ParagraphRow = ({ session, paragraph, player }: Props) => {
     <View
       accessible
       aria-label={items.map(getSpokenText).join(" ")}
-      accessibilityHint={isAudioMissing ? undefined : t("transcript.playHint")}
-      accessibilityActions={isAudioMissing ? [] : [{ name: "activate" }]}
-      onAccessibilityAction={() => playFrom(session.words[paragraph.startWordIndex].startMs)}
+      accessibilityActions={
+        isAudioMissing ? [] : [{ name: "activate", label: t("transcript.playFromHere") }]
+      }
+      onAccessibilityAction={playParagraph}
+      // VoiceOver's double tap emits this event and not the "activate" action.
+      onAccessibilityTap={isAudioMissing ? undefined : playParagraph}
       style={styles.paragraph}
       testID="transcript-paragraph"
     >

@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, type ViewProps } from "react-native";
 
 import { Card } from "@/src/components/ui/Card";
+import { ErrorNotice } from "@/src/components/ui/ErrorNotice";
 import { Notice } from "@/src/components/ui/Notice";
 import type { SessionOverview } from "@/src/storage/sessionRepository";
 
@@ -29,7 +30,7 @@ export const PlayerCard = ({ session, player, onLayout }: Props) => {
       ) : (
         <PlayerControls player={player} size="large" onSelectHesitation={player.playHesitation} />
       )}
-      {player.hasFailed && <Notice icon="triangle-exclamation" message={t("player.failure")} />}
+      {player.hasFailed && <ErrorNotice message={t("player.failure")} />}
     </Card>
   );
 };

@@ -72,7 +72,12 @@ export const PlayerTimeline = ({ session: { peaks, durationMs, hesitations }, pl
           </SeekArea>
         </View>
       )}
-      <SeekArea range={visibleRange} player={player} testID="session-waveform">
+      <SeekArea
+        range={visibleRange}
+        markers={hesitations}
+        player={player}
+        testID="session-waveform"
+      >
         <Waveform
           peaks={peaks}
           durationMs={durationMs}

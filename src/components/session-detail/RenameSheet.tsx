@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { TextInput, View } from "react-native";
 
@@ -11,6 +11,8 @@ import { useRenameSession } from "@/src/hooks/sessionQueries";
 import { createThemedStyles, LAYOUT, useColors } from "@/src/theme/theme";
 import { FONTS, getMaxFontScale, TEXT_VARIANTS } from "@/src/theme/typography";
 
+import { FieldError } from "./FieldError";
+
 type Props = { session: Session; isVisible: boolean; onClose: () => void };
 
 /** Only Save and Cancel discard the draft, so that a stray tap outside the sheet loses no text. */
@@ -19,6 +21,7 @@ export const RenameSheet = ({ session, isVisible, onClose }: Props) => {
   const colors = useColors();
   const styles = useStyles();
   const renaming = useRenameSession(session.id);
+  const inputRef = useRef<TextInput>(null);
   const [draft, setDraft] = useState<string | null>(null);
   const [wasSubmitted, setWasSubmitted] = useState(false);
 
@@ -45,6 +48,8 @@ export const RenameSheet = ({ session, isVisible, onClose }: Props) => {
     <BottomSheet
       isVisible={isVisible}
       title={t("rename.title")}
+      // With `autoFocus`, Android opens no keyboard, since the modal cannot take focus yet.
+      onShow={() => inputRef.current?.focus()}
       onDismiss={onClose}
       testID="rename-sheet"
     >
@@ -62,13 +67,13 @@ export const RenameSheet = ({ session, isVisible, onClose }: Props) => {
           </AppText>
         </View>
         <TextInput
+          ref={inputRef}
           aria-label={t("rename.fieldLabel")}
           value={title}
           onChangeText={setDraft}
           onSubmitEditing={submitTitle}
           submitBehavior="submit"
           enterKeyHint="done"
-          autoFocus
           selectTextOnFocus
           cursorColor={colors.accent}
           maxFontSizeMultiplier={getMaxFontScale(TEXT_VARIANTS.body.fontSize)}
@@ -76,15 +81,7 @@ export const RenameSheet = ({ session, isVisible, onClose }: Props) => {
           testID="rename-input"
         />
         {error !== null && (
-          <AppText
-            role="alert"
-            aria-live="polite"
-            variant="footnote"
-            weight="semibold"
-            color="danger"
-          >
-            {t(`rename.errors.${error}`, { maxLength: MAX_TITLE_LENGTH })}
-          </AppText>
+          <FieldError message={t(`rename.errors.${error}`, { maxLength: MAX_TITLE_LENGTH })} />
         )}
       </View>
       <View style={styles.actions}>

@@ -1,3 +1,5 @@
+import { useFocusEffect } from "@react-navigation/native";
+import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { ScreenProps } from "@/src/components/navigation/routes";
@@ -10,22 +12,35 @@ import { useSessionOverview } from "@/src/hooks/sessionQueries";
 
 import { SessionReview } from "./SessionReview";
 
-export const SessionDetailScreen = ({ navigation, route }: ScreenProps<"SessionDetail">) => {
+type Props = ScreenProps<"SessionDetail">;
+
+/** Also closes the session's Debrief or test result when they are below this screen. */
+const closeSessionScreens = (navigation: Props["navigation"], sessionId: string) => {
+  const { routes } = navigation.getState();
+  const firstIndex = routes.findIndex(
+    ({ params }) => params && "sessionId" in params && params.sessionId === sessionId,
+  );
+  navigation.pop(routes.length - firstIndex);
+};
+
+export const SessionDetailScreen = ({ navigation, route }: Props) => {
   const { sessionId } = route.params;
   const { t } = useTranslation(["sessionDetail", "common"]);
   const { data: session, isPending, isError, refetch } = useSessionOverview(sessionId);
+  const isDeleted = session === null;
 
-  /** Also closes the session's Debrief or test result when this screen was opened from them. */
-  const closeSessionScreens = () => {
-    const { routes } = navigation.getState();
-    const firstIndex = routes.findIndex(
-      ({ params }) => params && "sessionId" in params && params.sessionId === sessionId,
-    );
-    navigation.pop(routes.length - firstIndex);
-  };
+  // An effect runs after the confirmation sheet has unmounted. iOS can freeze when a screen is
+  // removed while it presents a modal.
+  useFocusEffect(
+    useCallback(() => {
+      if (isDeleted) {
+        closeSessionScreens(navigation, sessionId);
+      }
+    }, [isDeleted, navigation, sessionId]),
+  );
 
   if (session) {
-    return <SessionReview key={sessionId} session={session} onDeleted={closeSessionScreens} />;
+    return <SessionReview key={sessionId} session={session} />;
   }
   return (
     <Screen header={<ScreenHeader title={t("title")} />} testID="session-detail-screen">
@@ -37,11 +52,6 @@ export const SessionDetailScreen = ({ navigation, route }: ScreenProps<"SessionD
           message={t("loadFailure.message")}
         >
           <Button variant="accent" label={t("common:retry")} onPress={refetch} />
-        </MessageState>
-      )}
-      {!isPending && !isError && (
-        <MessageState pose="paused" title={t("notFound.title")}>
-          <Button variant="accent" label={t("notFound.action")} onPress={closeSessionScreens} />
         </MessageState>
       )}
     </Screen>

@@ -16,8 +16,7 @@ export const SessionHeading = ({ session, onRename }: Props) => {
     formatDateTime(session.createdAt),
     formatDuration(session.durationMs),
     LANGUAGE_NAMES[session.language],
-    session.testScore !== null && t("testScore", { score: session.testScore }),
-  ].filter(Boolean);
+  ];
 
   return (
     <View>

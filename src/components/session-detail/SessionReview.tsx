@@ -19,14 +19,15 @@ import { ParagraphRow } from "./ParagraphRow";
 import { PlayerCard } from "./PlayerCard";
 import { RenameSheet } from "./RenameSheet";
 import { SessionHeading } from "./SessionHeading";
+import { TestResultLink } from "./TestResultLink";
 import { TranscriptHeader } from "./TranscriptHeader";
 import { useSessionPlayer } from "./useSessionPlayer";
 import { useTranscriptScroll } from "./useTranscriptScroll";
 
-type Props = { session: SessionOverview; onDeleted: () => void };
+type Props = { session: SessionOverview };
 
 /** The loaded screen. The words load after its first render, and only visible paragraphs are laid out. */
-export const SessionReview = ({ session, onDeleted }: Props) => {
+export const SessionReview = ({ session }: Props) => {
   const { t } = useTranslation("sessionDetail");
   const styles = useStyles();
   const paddingBottom = useBottomPadding();
@@ -53,6 +54,9 @@ export const SessionReview = ({ session, onDeleted }: Props) => {
     <View style={styles.listHeader}>
       <SessionHeading session={session} onRename={() => setOpenSheet("rename")} />
       <PlayerCard session={session} player={player} onLayout={handlePlayerLayout} />
+      {session.testScore !== null && (
+        <TestResultLink sessionId={session.id} score={session.testScore} />
+      )}
       <DebriefLink sessionId={session.id} summary={summary} />
       <TranscriptHeader
         session={session}
@@ -95,9 +99,7 @@ export const SessionReview = ({ session, onDeleted }: Props) => {
         testID="session-detail-list"
       />
       <RenameSheet session={session} isVisible={openSheet === "rename"} onClose={closeSheet} />
-      {openSheet === "delete" && (
-        <DeleteSessionSheet session={session} onDeleted={onDeleted} onCancel={closeSheet} />
-      )}
+      {openSheet === "delete" && <DeleteSessionSheet session={session} onClose={closeSheet} />}
     </Screen>
   );
 };

@@ -6,7 +6,7 @@ import { useStore } from "zustand";
 import { TranscriptNotice } from "@/src/components/transcription/TranscriptNotice";
 import { AppText } from "@/src/components/ui/AppText";
 import { Button } from "@/src/components/ui/Button";
-import { Notice } from "@/src/components/ui/Notice";
+import { ErrorNotice } from "@/src/components/ui/ErrorNotice";
 import type { TranscriptCoverage } from "@/src/domain/debrief/transcriptCoverage";
 import type { Session } from "@/src/domain/session";
 import { findRangeIndex, type TranscriptParagraph } from "@/src/domain/transcriptLayout";
@@ -51,7 +51,7 @@ export const TranscriptHeader = ({
           {t("transcript.title")}
         </AppText>
         {(isTranscribing || isLoadingWords) && (
-          <ActivityIndicator aria-label={t("common:loading")} color={colors.accent} />
+          <ActivityIndicator accessibilityLabel={t("common:loading")} color={colors.accent} />
         )}
         {linkedTime !== null && (
           <Button
@@ -81,8 +81,7 @@ export const TranscriptHeader = ({
         />
       )}
       {wordsQuery.isError && (
-        <Notice
-          icon="triangle-exclamation"
+        <ErrorNotice
           message={t("transcript.loadFailure")}
           action={{ label: t("common:retry"), onPress: wordsQuery.refetch }}
         />

@@ -4,10 +4,10 @@ import { ConfirmSheet } from "@/src/components/ui/ConfirmSheet";
 import type { Session } from "@/src/domain/session";
 import { useDeleteSession } from "@/src/hooks/sessionQueries";
 
-type Props = { session: Session; onDeleted: () => void; onCancel: () => void };
+type Props = { session: Session; onClose: () => void };
 
 /** Asks for confirmation, then deletes `session`. It is open for as long as it is mounted. */
-export const DeleteSessionSheet = ({ session, onDeleted, onCancel }: Props) => {
+export const DeleteSessionSheet = ({ session, onClose }: Props) => {
   const { t } = useTranslation("sessions");
   const deletion = useDeleteSession();
 
@@ -19,8 +19,8 @@ export const DeleteSessionSheet = ({ session, onDeleted, onCancel }: Props) => {
       confirmLabel={t("deletion.confirm")}
       isBusy={deletion.isPending}
       errorMessage={deletion.isError ? t("deletion.failure") : undefined}
-      onConfirm={() => deletion.mutate(session, { onSuccess: onDeleted })}
-      onCancel={onCancel}
+      onConfirm={() => deletion.mutate(session, { onSuccess: onClose })}
+      onCancel={onClose}
     />
   );
 };

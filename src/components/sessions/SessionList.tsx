@@ -17,6 +17,7 @@ import { useDependencies } from "@/src/hooks/useDependencies";
 import { useFormatters } from "@/src/hooks/useFormatters";
 import { createThemedStyles, LAYOUT } from "@/src/theme/theme";
 
+import { DeleteSessionSheet } from "./DeleteSessionSheet";
 import { SessionRow } from "./SessionRow";
 import { SwipeToDelete } from "./SwipeToDelete";
 
@@ -40,11 +41,10 @@ type Props = {
   header: ReactElement | null;
   footer: ReactElement | null;
   onEndReached: () => void;
-  onDelete: (session: Session) => void;
 };
 
 /** A virtualized list in which the rows of each period look like one card. */
-export const SessionList = ({ sessions, header, footer, onEndReached, onDelete }: Props) => {
+export const SessionList = ({ sessions, header, footer, onEndReached }: Props) => {
   const { t } = useTranslation("sessions");
   const { language } = useFormatters();
   const { clock } = useDependencies().services;
@@ -52,6 +52,7 @@ export const SessionList = ({ sessions, header, footer, onEndReached, onDelete }
   const styles = useStyles();
   const paddingBottom = useBottomPadding();
   const [swipedSessionId, setSwipedSessionId] = useState<string | null>(null);
+  const [sessionToDelete, setSessionToDelete] = useState<Session | null>(null);
   const monthFormat = useMemo(
     () => new Intl.DateTimeFormat(language, { month: "long", year: "numeric" }),
     [language],
@@ -61,11 +62,8 @@ export const SessionList = ({ sessions, header, footer, onEndReached, onDelete }
     [sessions, clock],
   );
 
-  const renderItem = ({
-    item: { session, periodKind, startsGroup, endsGroup },
-  }: {
-    item: ListItem;
-  }) => {
+  const renderItem = ({ item }: { item: ListItem }) => {
+    const { session, periodKind, startsGroup, endsGroup } = item;
     const isSwiped = session.id === swipedSessionId;
     const handleOpenChange = (isOpen: boolean) => {
       if (isOpen) {
@@ -82,7 +80,7 @@ export const SessionList = ({ sessions, header, footer, onEndReached, onDelete }
     };
     const handleDelete = () => {
       setSwipedSessionId(null);
-      onDelete(session);
+      setSessionToDelete(session);
     };
 
     return (
@@ -105,19 +103,24 @@ export const SessionList = ({ sessions, header, footer, onEndReached, onDelete }
   };
 
   return (
-    <FlashList
-      data={items}
-      renderItem={renderItem}
-      keyExtractor={({ session }) => session.id}
-      ListHeaderComponent={header}
-      ListFooterComponent={footer}
-      ListFooterComponentStyle={styles.footer}
-      onEndReached={onEndReached}
-      onEndReachedThreshold={1}
-      onScrollBeginDrag={() => setSwipedSessionId(null)}
-      contentContainerStyle={{ paddingHorizontal: LAYOUT.margin, paddingTop: 4, paddingBottom }}
-      testID="session-list"
-    />
+    <>
+      <FlashList
+        data={items}
+        renderItem={renderItem}
+        keyExtractor={({ session }) => session.id}
+        ListHeaderComponent={header}
+        ListFooterComponent={footer}
+        ListFooterComponentStyle={styles.footer}
+        onEndReached={onEndReached}
+        onEndReachedThreshold={1}
+        onScrollBeginDrag={() => setSwipedSessionId(null)}
+        contentContainerStyle={{ paddingHorizontal: LAYOUT.margin, paddingTop: 4, paddingBottom }}
+        testID="session-list"
+      />
+      {sessionToDelete && (
+        <DeleteSessionSheet session={sessionToDelete} onClose={() => setSessionToDelete(null)} />
+      )}
+    </>
   );
 };
 

@@ -3,6 +3,8 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/src/components/ui/AppText";
 import { Touchable } from "@/src/components/ui/Touchable";
+import { useIsLargeText } from "@/src/components/ui/useIsLargeText";
+import { hasEnoughSpeechToCompare } from "@/src/domain/comparability";
 import { LANGUAGE_NAMES } from "@/src/domain/language";
 import { computeHesitationRate } from "@/src/domain/rate";
 import type { Session } from "@/src/domain/session";
@@ -16,10 +18,11 @@ export const SessionRow = ({ session, onPress, onDelete }: Props) => {
   const { t } = useTranslation("sessions");
   const { formatDateTime, formatDecimal, formatDuration } = useFormatters();
   const [practiceLanguage] = usePreference("language");
+  const isLargeText = useIsLargeText();
 
   const { title, testScore, speechRange } = session;
-  const titleParts = testScore === null ? [title] : [title, t("row.score", { score: testScore })];
   const rate = speechRange ? computeHesitationRate(session) : null;
+  const isOutsideTrend = rate !== null && !hasEnoughSpeechToCompare(session);
   const missingRateText = t(speechRange ? "row.tooShort" : "row.noSpeech");
   const dateText = formatDateTime(session.createdAt);
   const durationText = formatDuration(session.durationMs);
@@ -27,15 +30,17 @@ export const SessionRow = ({ session, onPress, onDelete }: Props) => {
   const tags = [
     session.language !== practiceLanguage && LANGUAGE_NAMES[session.language],
     session.endReason === "recovered" && t("row.recovered"),
+    isOutsideTrend && t("row.littleSpeech"),
   ].filter(Boolean);
   const spokenParts = [
-    ...titleParts,
+    title,
+    testScore !== null && t("row.spokenScore", { score: testScore }),
     dateText,
     t("row.spokenDuration", { duration: durationText }),
     countText,
     rate === null ? missingRateText : t("row.spokenRate", { rate: formatDecimal(rate) }),
     ...tags,
-  ];
+  ].filter(Boolean);
 
   return (
     <Touchable
@@ -47,19 +52,28 @@ export const SessionRow = ({ session, onPress, onDelete }: Props) => {
       testID="session-row"
     >
       <View style={styles.description}>
-        <AppText weight="semibold">{titleParts.join(" · ")}</AppText>
-        <AppText variant="footnote" color="secondaryText">
-          {[dateText, durationText, ...tags].join(" · ")}
+        <AppText weight="semibold">
+          {testScore === null ? title : `${title}\u00A0·\u00A0${testScore}`}
         </AppText>
+        <AppText variant="footnote" color="secondaryText">
+          {dateText} · {durationText}
+        </AppText>
+        {tags.length > 0 && (
+          <AppText variant="footnote" weight="semibold" color="secondaryText">
+            {tags.join(" · ")}
+          </AppText>
+        )}
       </View>
-      <View style={styles.figures}>
+      <View style={isLargeText ? styles.figuresBelow : styles.figures}>
         {rate === null ? (
           <AppText variant="callout" weight="semibold" color="secondaryText">
             {missingRateText}
           </AppText>
         ) : (
           <View style={styles.rate}>
-            <AppText variant="heading">{formatDecimal(rate)}</AppText>
+            <AppText variant="heading" color={isOutsideTrend ? "secondaryText" : "text"}>
+              {formatDecimal(rate)}
+            </AppText>
             <AppText variant="footnote" color="secondaryText">
               {t("row.perMinute")}
             </AppText>
@@ -82,8 +96,15 @@ const styles = StyleSheet.create({
     paddingHorizontal: LAYOUT.cardPadding,
     paddingVertical: 13,
   },
-  // With large text, the figures wrap below the title instead of narrowing it further.
-  description: { flexGrow: 1, flexShrink: 1, flexBasis: "54%" },
+  // Wide figures wrap below the title instead of narrowing it further.
+  description: { flexGrow: 1, flexBasis: "54%", maxWidth: "100%" },
   figures: { marginLeft: "auto", alignItems: "flex-end" },
+  figuresBelow: {
+    width: "100%",
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "baseline",
+    columnGap: LAYOUT.gap,
+  },
   rate: { flexDirection: "row", alignItems: "baseline", gap: 4 },
 });

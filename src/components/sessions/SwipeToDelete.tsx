@@ -7,6 +7,7 @@ import ReanimatedSwipeable, {
 import { AppText } from "@/src/components/ui/AppText";
 import { Icon } from "@/src/components/ui/Icon";
 import { Touchable } from "@/src/components/ui/Touchable";
+import { useIsLargeText } from "@/src/components/ui/useIsLargeText";
 import { createThemedStyles } from "@/src/theme/theme";
 
 type Props = {
@@ -20,6 +21,7 @@ type Props = {
 export const SwipeToDelete = ({ isOpen, onOpenChange, onDelete, children }: Props) => {
   const { t } = useTranslation("sessions");
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const swipeableRef = useRef<SwipeableMethods>(null);
 
   useEffect(() => {
@@ -36,15 +38,19 @@ export const SwipeToDelete = ({ isOpen, onOpenChange, onDelete, children }: Prop
       childrenContainerStyle={styles.content}
       renderRightActions={() => (
         <Touchable
+          aria-label={t("row.delete")}
           aria-hidden={!isOpen}
           onPress={onDelete}
           style={styles.action}
           testID="session-row-delete"
         >
-          <Icon name="trash" color="onSolid" />
-          <AppText variant="footnote" weight="semibold" color="onSolid">
-            {t("row.delete")}
-          </AppText>
+          {/* A large label would cover half of the row, so a larger icon replaces it. */}
+          <Icon name="trash" color="onSolid" size={isLargeText ? 32 : 18} />
+          {!isLargeText && (
+            <AppText variant="footnote" weight="semibold" color="onSolid">
+              {t("row.delete")}
+            </AppText>
+          )}
         </Touchable>
       )}
     >
@@ -56,8 +62,8 @@ export const SwipeToDelete = ({ isOpen, onOpenChange, onDelete, children }: Prop
 const useStyles = createThemedStyles((colors) => ({
   content: { backgroundColor: colors.card },
   action: {
-    minWidth: 84,
-    paddingHorizontal: 12,
+    minWidth: 88,
+    paddingHorizontal: 10,
     alignItems: "center",
     justifyContent: "center",
     gap: 3,

@@ -73,6 +73,7 @@ const styles = StyleSheet.create({
     flexWrap: "wrap",
     alignItems: "center",
     columnGap: 10,
+    rowGap: 4,
     marginTop: -4,
   },
 });

@@ -2,10 +2,11 @@ import { useMemo, useState } from "react";
 import { View } from "react-native";
 import Svg, { Path, Rect } from "react-native-svg";
 
-import { BAR_WIDTH, getBarCount } from "@/src/components/waveform/waveformGeometry";
 import type { Hesitation, TimeRange } from "@/src/domain/session";
 import { computeHesitationHistogram } from "@/src/domain/waveform";
 import { LAYOUT, useColors } from "@/src/theme/theme";
+
+import { BAR_WIDTH, getBarCount } from "./waveformGeometry";
 
 const HEIGHT = LAYOUT.minTouchSize;
 const VERTICAL_INSET = 9;

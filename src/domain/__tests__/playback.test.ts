@@ -1,4 +1,8 @@
-import { getHesitationCursor, getHesitationPlaybackStartMs } from "@/src/domain/playback";
+import {
+  findNearestHesitationIndex,
+  getHesitationCursor,
+  getHesitationPlaybackStartMs,
+} from "@/src/domain/playback";
 
 const hesitations = [10_000, 11_000, 40_000].map((offsetMs) => ({ offsetMs }));
 
@@ -45,11 +49,25 @@ describe("getHesitationCursor", () => {
     expect(getHesitationCursor(hesitations, 25_000, null).previousIndex).toBe(1);
   });
 
+  it("offers the first hesitation as the previous one as soon as it is reached", () => {
+    expect(getHesitationCursor(hesitations, 10_200, 0).previousIndex).toBe(0);
+  });
+
   it("offers nothing without hesitations", () => {
     expect(getHesitationCursor([], 5000, null)).toEqual({
       previousIndex: null,
       currentIndex: null,
       nextIndex: null,
     });
+  });
+});
+
+describe("findNearestHesitationIndex", () => {
+  it("returns the closer of two hesitations within maxDistanceMs", () => {
+    expect(findNearestHesitationIndex(hesitations, 10_800, 5000)).toBe(1);
+  });
+
+  it("returns null when every hesitation is beyond maxDistanceMs", () => {
+    expect(findNearestHesitationIndex(hesitations, 25_000, 5000)).toBeNull();
   });
 });

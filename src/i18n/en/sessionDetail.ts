@@ -1,12 +1,11 @@
 export const sessionDetail = {
   title: "Session",
   delete: "Delete",
-  testScore: "Test score {{score}}",
+  testResult: { title: "Test score: {{score}}", description: "See the result and share it" },
   loadFailure: {
     title: "This session didn’t load",
     message: "It is still on this phone. Try again.",
   },
-  notFound: { title: "This session was deleted", action: "Go back" },
   rename: {
     action: "Rename",
     title: "Rename session",
@@ -56,7 +55,7 @@ export const sessionDetail = {
     title: "Transcript",
     goToPosition: "Go to {{time}}",
     showPosition: "Show {{time}} in the transcript",
-    playHint: "Plays from here",
+    playFromHere: "Play from here",
     pending: "Transcribing on your phone…",
     loadFailure: "The transcript didn’t load.",
     noSpeech: "There is nothing to transcribe in this take.",

@@ -4,17 +4,19 @@ import type { Translation } from "@/src/i18n/translation";
 export const sessionDetail: Translation<typeof english> = {
   title: "Séance",
   delete: "Supprimer",
-  testScore: "Score au test : {{score}}",
+  testResult: {
+    title: "Score au test : {{score}}",
+    description: "Voir le résultat et le partager",
+  },
   loadFailure: {
     title: "Impossible de charger cette séance",
     message: "Elle est toujours sur ce téléphone. Réessayez.",
   },
-  notFound: { title: "Cette séance a été supprimée", action: "Revenir en arrière" },
   rename: {
     action: "Renommer",
     title: "Renommer la séance",
     fieldLabel: "Nom",
-    save: "Enregistrer",
+    save: "Valider",
     errors: {
       empty: "Donnez un nom à cette séance.",
       "too-long": "Limitez-vous à {{maxLength}} caractères.",
@@ -60,7 +62,7 @@ export const sessionDetail: Translation<typeof english> = {
     title: "Transcription",
     goToPosition: "Aller à {{time}}",
     showPosition: "Afficher {{time}} dans la transcription",
-    playHint: "Lance la lecture à partir d’ici",
+    playFromHere: "Écouter à partir d’ici",
     pending: "Transcription en cours sur votre téléphone…",
     loadFailure: "Impossible de charger la transcription.",
     noSpeech: "Il n’y a rien à transcrire dans cette prise.",

@@ -5,7 +5,7 @@ export const sessions: Translation<typeof english> = {
   title: "Séances",
   empty: {
     title: "Pas encore de séance :\ntouchez le bouton rouge.",
-    message: "Chaque prise reste sur ce téléphone, pour vous réécouter et suivre vos progrès.",
+    message: "Vos prises restent sur ce téléphone. Réécoutez-les et suivez vos progrès.",
     action: "Commencer une prise",
   },
   loadFailure: {
@@ -17,18 +17,19 @@ export const sessions: Translation<typeof english> = {
     perMinute: "/min",
     spokenRate: "{{rate}} par minute",
     spokenDuration: "durée {{duration}}",
-    score: "score {{score}}",
+    spokenScore: "score {{score}}",
     hesitationCount_one: "{{count}} hésitation",
     hesitationCount_other: "{{count}} hésitations",
-    tooShort: "Moins de 10 s",
-    noSpeech: "Aucune parole",
+    tooShort: "Trop courte",
+    noSpeech: "Sans parole",
+    littleSpeech: "Peu de parole : hors tendance",
     recovered: "Récupérée",
     delete: "Supprimer",
   },
   deletion: {
     title: "Supprimer cette séance ?",
     description:
-      "La séance « {{title}} » sera effacée de ce téléphone, avec son audio, sa transcription et son bilan. C’est définitif.",
+      "La séance « {{title}} » sera effacée de ce téléphone, avec son audio, sa transcription et son bilan. Cette action est définitive.",
     confirm: "Supprimer la séance",
     failure: "La suppression n’a pas abouti. Réessayez.",
   },

@@ -7,6 +7,9 @@ import { flushUpdates, pressButton, renderApp } from "@/dev/testing/renderApp";
 import { injectStorageFaults } from "@/dev/testing/storageFaults";
 import { createTestServices } from "@/dev/testing/testServices";
 
+// FlashList sets state in an animation frame, which real timers would run outside `act`.
+jest.useFakeTimers();
+
 const SESSION = {
   id: "pitch",
   title: "Pitch",
@@ -47,10 +50,10 @@ const pressText = async (text) => {
 };
 
 /** Gives the area a width of 100, so that each `x` is a percentage of it. */
-const fireSeekGesture = async (testID, gesture, xs) => {
+const fireSeekGesture = async (testID, gesture, xs, y = 60) => {
   fireEvent(screen.getByTestId(testID), "layout", { nativeEvent: { layout: { width: 100 } } });
   await flushUpdates();
-  const events = xs.map((x) => ({ state: State.ACTIVE, x }));
+  const events = xs.map((x) => ({ state: State.ACTIVE, x, y }));
   act(() => fireGestureHandler(getByGestureTestId(`${testID}-${gesture}`), events));
   await flushUpdates();
 };
@@ -64,12 +67,18 @@ describe("the player", () => {
 
     await renderDetail(services);
 
-    expect(getWaveform()).toHaveAccessibleName("Waveform with 2 hesitations marked");
+    expect(getWaveform()).toBeVisible();
     expect(openFile).not.toHaveBeenCalled();
     expect(services.audioPlayer.playback).toBeNull();
   });
 
-  it("disables previous at the first hesitation", async () => {
+  it("gives screen readers the number of markers", async () => {
+    await openSession();
+
+    expect(getWaveform()).toHaveAccessibleName("Waveform with 2 hesitations marked");
+  });
+
+  it("disables previous until the first hesitation is reached", async () => {
     await openSession();
 
     await pressButton("Next hesitation");
@@ -106,6 +115,14 @@ describe("the player", () => {
     await fireSeekGesture("session-waveform", "tap", [25]);
 
     expect(getWaveform()).toHaveAccessibilityValue({ text: "0:25 of 1:40" });
+  });
+
+  it("plays from 3 s before the hesitation whose marker is tapped", async () => {
+    const { audioPlayer } = await openSession();
+
+    await fireSeekGesture("session-waveform", "tap", [18], 5);
+
+    expect(audioPlayer.playback).toMatchObject({ positionMs: 13_000, isPlaying: true });
   });
 
   it("keeps playing from the end of a drag", async () => {
@@ -192,6 +209,15 @@ describe("the transcript", () => {
     expect(audioPlayer.playback).toMatchObject({ positionMs: 12_000, isPlaying: true });
   });
 
+  it("plays a paragraph from its first word on a VoiceOver double tap", async () => {
+    const { audioPlayer } = await openSession();
+
+    fireEvent(screen.getByTestId("transcript-paragraph"), "accessibilityTap");
+    await flushUpdates();
+
+    expect(audioPlayer.playback).toMatchObject({ positionMs: 5000, isPlaying: true });
+  });
+
   it("keeps the controls in reach once the player has scrolled away", async () => {
     await openSession();
     fireEvent(screen.getByTestId("session-player"), "layout", {
@@ -249,6 +275,16 @@ describe("the debrief link", () => {
     expect(
       screen.queryByTestId("session-detail-screen", { includeHiddenElements: true }),
     ).toBeNull();
+  });
+});
+
+describe("the test result link", () => {
+  it("opens a past test's result, where its score can be shared", async () => {
+    await openSession({ isTest: true, testScore: 90 });
+
+    await pressButton(/^Test score: 90/);
+
+    expect(screen.getByRole("button", { name: /^Share/ })).toBeVisible();
   });
 });
 

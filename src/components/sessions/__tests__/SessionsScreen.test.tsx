@@ -7,6 +7,9 @@ import { pressButton, renderApp } from "@/dev/testing/renderApp";
 import { injectStorageFaults } from "@/dev/testing/storageFaults";
 import { createTestServices } from "@/dev/testing/testServices";
 
+// FlashList sets state in an animation frame, which real timers would run outside `act`.
+jest.useFakeTimers();
+
 /** `history` is oldest first. Sessions last one minute, so a count is also a rate. */
 const openSessions = async (history, services = createTestServices()) => {
   for (const overrides of history) {
@@ -15,7 +18,7 @@ const openSessions = async (history, services = createTestServices()) => {
   await renderApp(services, { routes: [{ name: "Sessions" }] });
 };
 
-const withRates = (...rates) => rates.map((hesitationCount) => ({ hesitationCount }));
+const createHistory = (...rates) => rates.map((hesitationCount) => ({ hesitationCount }));
 
 const requestDeletion = () =>
   fireEvent(screen.getByRole("button", { name: /^Pitch/ }), "accessibilityAction", {
@@ -42,7 +45,7 @@ describe("the list", () => {
   it("adds the score to a test's title", async () => {
     await openSessions([{ isTest: true, testScore: 80 }]);
 
-    expect(screen.getByText("Pitch · score 80")).toBeVisible();
+    expect(screen.getByText("Pitch · 80")).toBeVisible();
   });
 
   it.each([
@@ -53,6 +56,12 @@ describe("the list", () => {
 
     expect(screen.getByText(expectedText)).toBeVisible();
     expect(screen.queryByText("/min")).toBeNull();
+  });
+
+  it("says why a mostly silent session is not in the trend", async () => {
+    await openSessions([{ speechDurationMs: 400 }]);
+
+    expect(screen.getByText("Little speech: not in the trend")).toBeVisible();
   });
 
   it("loads older sessions when scrolled to its end", async () => {
@@ -92,13 +101,13 @@ describe("the trend", () => {
     ["Holding steady", [6, 6, 6, 6, 0]],
     ["Falling overall", [9, 8, 8, 7, 5, 4, 4, 3, 15]],
   ])("reads %j for the rates %j", async (expectedVerdict, rates) => {
-    await openSessions(withRates(...rates));
+    await openSessions(createHistory(...rates));
 
     expect(screen.getByText(expectedVerdict)).toBeVisible();
   });
 
   it("starts again when the sensitivity changes", async () => {
-    await openSessions([...withRates(9, 9, 9, 9), { hesitationCount: 1, sensitivity: 10 }]);
+    await openSessions([...createHistory(9, 9, 9, 9), { hesitationCount: 1, sensitivity: 10 }]);
 
     expect(screen.getByText("Your starting point")).toBeVisible();
     expect(screen.getByText(/Compares your English takes at sensitivity 10/)).toBeVisible();
@@ -115,6 +124,14 @@ describe("the trend", () => {
 });
 
 describe("deletion", () => {
+  it("asks for confirmation from the button that a swipe reveals", async () => {
+    await openSessions([{}]);
+
+    fireEvent.press(screen.getByTestId("session-row-delete", { includeHiddenElements: true }));
+
+    expect(screen.getByText("Delete this session?")).toBeVisible();
+  });
+
   it("is offered to screen readers as an action on the row", async () => {
     await openSessions([{}]);
 
@@ -122,6 +139,15 @@ describe("deletion", () => {
     await pressButton("Delete session");
 
     expect(screen.getByText("No sessions yet – tap the red button.")).toBeVisible();
+  });
+
+  it("closes the confirmation when other sessions remain", async () => {
+    await openSessions([{ title: "Toast" }, {}]);
+
+    requestDeletion();
+    await pressButton("Delete session");
+
+    expect(screen.queryByText("Delete this session?")).toBeNull();
   });
 
   it("keeps the session on Cancel", async () => {
