@@ -6,6 +6,8 @@ import type { Clock } from "@/src/services/clock/clock";
 
 const NO_BREAK_SPACE = "\u00A0";
 
+const capitalizeText = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
+
 const padTwoDigits = (value: number) => String(value).padStart(2, "0");
 
 /** Formats a duration or an offset as "2:24" or "1:02:24", rounded down to the second. */
@@ -48,7 +50,9 @@ export const createFormatters = ({ language, clock, t }: Dependencies) => {
     if (elapsedDays === 1) {
       return t("yesterday");
     }
-    return elapsedDays > 1 && elapsedDays < 7 ? weekdayFormat.format(date) : formatDate(date);
+    return elapsedDays > 1 && elapsedDays < 7
+      ? capitalizeText(weekdayFormat.format(date))
+      : formatDate(date);
   };
 
   return {

@@ -34,3 +34,7 @@ it.each([
 ])("formats a relative date as %s", (expected, date) => {
   expect(createTestFormatters("en").formatRelativeDate(date)).toBe(expected);
 });
+
+it("capitalizes a French weekday", () => {
+  expect(createTestFormatters("fr").formatRelativeDate(new Date(2027, 0, 4))).toBe("Lun.");
+});
