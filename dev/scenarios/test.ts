@@ -40,4 +40,11 @@ export const testScenarios: Scenarios = {
     pauses: [],
   }),
   "test-stopped-early": createResultScenario({ durationMs: 34_000, endReason: "user" }),
+  "test-storage-failure": createResultScenario({
+    durationMs: 34_000,
+    endReason: "storage-failure",
+  }),
+  "test-deleted": {
+    arrange: async () => [{ name: "TestResult", params: { sessionId: "deleted" } }],
+  },
 };

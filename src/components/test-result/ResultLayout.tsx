@@ -37,7 +37,9 @@ export const ResultLayout = ({ session, ring, title, explanation, chip, children
         <View style={styles.chip}>{chip}</View>
         <Touchable
           aria-label={t("result.listen")}
-          onPress={() => navigation.navigate("SessionDetail", { sessionId: session.id })}
+          onPress={() =>
+            navigation.navigate("SessionDetail", { sessionId: session.id }, { pop: true })
+          }
           testID="test-waveform"
         >
           <Waveform

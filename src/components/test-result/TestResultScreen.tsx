@@ -16,9 +16,15 @@ export const TestResultScreen = ({ navigation, route }: ScreenProps<"TestResult"
   const { sessionId } = route.params;
   const { data: session, isError, refetch } = useSessionOverview(sessionId);
 
+  // An earlier test's result sits above that session's screens, which a new test must not return to.
+  const restartTest = () => {
+    navigation.popTo("Home");
+    navigation.navigate("TestIntro");
+  };
+
   const actions = {
-    onOpenDebrief: () => navigation.navigate("Debrief", { sessionId }),
-    onRestart: () => navigation.replace("TestIntro"),
+    onOpenDebrief: () => navigation.navigate("Debrief", { sessionId }, { pop: true }),
+    onRestart: restartTest,
   };
 
   const renderContent = () => {

@@ -121,6 +121,35 @@ describe("unscored test", () => {
   });
 });
 
+describe("result opened from its session", () => {
+  beforeEach(async () => {
+    const params = { sessionId: (await insertSampleTest(services)).id };
+    await renderApp(services, {
+      routes: [
+        { name: "SessionDetail", params },
+        { name: "TestResult", params },
+      ],
+    });
+  });
+
+  it("returns to that session instead of opening it twice", async () => {
+    await pressButton("Listen to this take");
+
+    await pressButton("Back");
+
+    expect(screen.getByRole("button", { name: "Start" })).toBeOnTheScreen();
+  });
+
+  it("opens another test directly above Home", async () => {
+    await pressButton("Try again");
+    expect(screen.getByRole("button", { name: "Start the test" })).toBeOnTheScreen();
+
+    await pressButton("Back");
+
+    expect(screen.getByRole("button", { name: "Start" })).toBeOnTheScreen();
+  });
+});
+
 describe("deleted test", () => {
   it("says that it was deleted", async () => {
     await renderApp(services, {
