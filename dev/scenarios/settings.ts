@@ -45,6 +45,13 @@ export const settingsScenarios: Scenarios = {
     },
     act: ({ scrollTo }) => scrollTo("settings-delete-all"),
   },
+  "settings-sensitivity-changed": {
+    async arrange(context) {
+      await storePreferences(context.services, { sensitivity: 70 });
+      return arrangeWithHistory(context);
+    },
+    act: ({ scrollTo }) => scrollTo("settings-sensitivity-note"),
+  },
   "settings-storage": {
     arrange: arrangeWithHistory,
     act: ({ scrollTo }) => scrollTo("settings-version"),

@@ -11,6 +11,8 @@ export const LIGHT_COLORS = {
   track: "#D9D8E3",
   /** The selected segment, which sits on `divider`. */
   selectedSegment: "#FFFFFF",
+  /** A secondary button on a card. */
+  neutralButton: "#F3F2F6",
   waveform: "#BDBBCD",
   scrim: "#1D1B2B80",
   text: "#1D1B2B",
@@ -45,6 +47,7 @@ export const DARK_COLORS: Colors = {
   divider: "#2F2E3F",
   track: "#434156",
   selectedSegment: "#504E66",
+  neutralButton: "#2F2E3F",
   waveform: "#67657E",
   scrim: "#000000A6",
   text: "#F4F3F9",

@@ -1,12 +1,8 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 
-import { AppText } from "@/src/components/ui/AppText";
 import { BottomSheet } from "@/src/components/ui/BottomSheet";
 import { Button } from "@/src/components/ui/Button";
-import { Touchable } from "@/src/components/ui/Touchable";
 import { useDependencies } from "@/src/hooks/useDependencies";
-import { LAYOUT } from "@/src/theme/theme";
 
 type Props = { isVisible: boolean; isTest: boolean; onDismiss: () => void };
 
@@ -34,15 +30,11 @@ export const LeaveSheet = ({ isVisible, isTest, onDismiss }: Props) => {
         label={t("leave.resume")}
         onPress={() => runCommand(recorder.resume)}
       />
-      <Touchable onPress={() => runCommand(recorder.discard)} style={styles.discardButton}>
-        <AppText weight="bold" color="danger" isCentered>
-          {t("leave.discard")}
-        </AppText>
-      </Touchable>
+      <Button
+        variant="dangerLink"
+        label={t("leave.discard")}
+        onPress={() => runCommand(recorder.discard)}
+      />
     </BottomSheet>
   );
 };
-
-const styles = StyleSheet.create({
-  discardButton: { minHeight: LAYOUT.minTouchSize, justifyContent: "center" },
-});

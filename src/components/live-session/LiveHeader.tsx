@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/src/components/ui/AppText";
+import { CountdownBar } from "@/src/components/ui/CountdownBar";
 import { Icon } from "@/src/components/ui/Icon";
 import { IconButton } from "@/src/components/ui/IconButton";
 import { LANGUAGE_NAMES, type Language } from "@/src/domain/language";
@@ -76,11 +77,7 @@ export const LiveHeader = ({ status, language, isTest, onLeave }: Props) => {
           {time}
         </AppText>
       </View>
-      {isTest && (
-        <View aria-hidden style={styles.track}>
-          <View style={[styles.fill, { width: `${(remainingMs / TEST_DURATION_MS) * 100}%` }]} />
-        </View>
-      )}
+      {isTest && <CountdownBar remainingMs={remainingMs} totalMs={TEST_DURATION_MS} />}
     </View>
   );
 };
@@ -106,6 +103,4 @@ const styles = StyleSheet.create({
   time: { marginLeft: "auto" },
   statusText: { flexShrink: 1 },
   dot: { width: 9, height: 9, borderRadius: 5, backgroundColor: LIVE_COLORS.marker },
-  track: { height: 6, borderRadius: 3, backgroundColor: LIVE_COLORS.surface },
-  fill: { height: 6, borderRadius: 3, backgroundColor: LIVE_COLORS.text },
 });

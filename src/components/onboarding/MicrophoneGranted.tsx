@@ -40,20 +40,19 @@ export const MicrophoneGranted = () => {
       testID="onboarding-ready"
     >
       <TranscriptionSetup language={language} />
+      {/* The setup notice takes the room of this tip, which Home's greeting repeats. */}
       {availability === "available" && (
-        <>
-          <IconListItem
-            icon="mobile-screen"
-            title={t("ready.placementTitle")}
-            description={t("ready.placementDescription")}
-          />
-          <IconListItem
-            icon="volume-high"
-            title={t("ready.volumeTitle")}
-            description={t("ready.volumeDescription")}
-          />
-        </>
+        <IconListItem
+          icon="mobile-screen"
+          title={t("ready.placementTitle")}
+          description={t("ready.placementDescription")}
+        />
       )}
+      <IconListItem
+        icon="volume-high"
+        title={t("ready.volumeTitle")}
+        description={t("ready.volumeDescription")}
+      />
     </StepLayout>
   );
 };

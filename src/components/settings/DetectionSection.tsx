@@ -7,6 +7,7 @@ import { ListSection } from "@/src/components/ui/ListSection";
 import { LAYOUT } from "@/src/theme/theme";
 
 import { FeedbackRow } from "./FeedbackRow";
+import { SensitivityChangeNote } from "./SensitivityChangeNote";
 import { SensitivitySlider } from "./SensitivitySlider";
 import { SensitivityTrialRow } from "./SensitivityTrialRow";
 
@@ -23,6 +24,7 @@ export const DetectionSection = () => {
       <View>
         <View style={styles.slider}>
           <SensitivitySlider testID="settings-sensitivity" />
+          <SensitivityChangeNote />
         </View>
         <SensitivityTrialRow />
       </View>
@@ -31,5 +33,10 @@ export const DetectionSection = () => {
 };
 
 const styles = StyleSheet.create({
-  slider: { paddingHorizontal: LAYOUT.cardPadding, paddingTop: 14, paddingBottom: 10 },
+  slider: {
+    paddingHorizontal: LAYOUT.cardPadding,
+    paddingTop: 14,
+    paddingBottom: 10,
+    gap: LAYOUT.gap,
+  },
 });

@@ -12,20 +12,20 @@ type Props = { trial: TrialState; onStart: () => void; onStop: () => void };
 
 export const SensitivityTrialPanel = ({ trial, onStart, onStop }: Props) => {
   const { t } = useTranslation("settings");
-  const restartButton = (
+  const startButton = (
     <Button
       variant="accent"
       icon="microphone"
-      label={t("trial.tryAgain")}
+      label={t(trial.status === "idle" ? "trial.start" : "trial.tryAgain")}
       onPress={onStart}
       testID="trial-restart"
     />
   );
 
   switch (trial.status) {
-    // The permission prompt was closed without an answer.
+    // The permission was missing when the sheet opened.
     case "idle":
-      return restartButton;
+      return startButton;
     case "starting":
     case "listening":
       return (
@@ -49,14 +49,14 @@ export const SensitivityTrialPanel = ({ trial, onStart, onStop }: Props) => {
             {t("trial.advice")}
           </AppText>
           <SensitivitySlider testID="trial-sensitivity" />
-          {restartButton}
+          {startButton}
         </>
       );
     case "failed":
       return (
         <>
           <ErrorNotice message={t("trial.failure")} />
-          {restartButton}
+          {startButton}
         </>
       );
   }

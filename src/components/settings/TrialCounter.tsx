@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/src/components/ui/AppText";
+import { CountdownBar } from "@/src/components/ui/CountdownBar";
 import { Mascot } from "@/src/components/ui/Mascot";
 import { usePreference } from "@/src/hooks/usePreference";
 import { TRIAL_DURATION_MS, type TrialState } from "@/src/recording/sensitivityTrial";
@@ -28,14 +29,7 @@ export const TrialCounter = ({ trial: { status, remainingMs, hesitationCount } }
       </View>
       {status !== "finished" && (
         <>
-          <View style={styles.track}>
-            <View
-              style={[
-                styles.remainingTime,
-                { width: `${(100 * remainingMs) / TRIAL_DURATION_MS}%` },
-              ]}
-            />
-          </View>
+          <CountdownBar remainingMs={remainingMs} totalMs={TRIAL_DURATION_MS} />
           <AppText variant="footnote" isCentered isTabular style={styles.label}>
             {status === "listening"
               ? t("trial.listening", { seconds: millisecondsToSeconds(remainingMs) })
@@ -59,6 +53,4 @@ const styles = StyleSheet.create({
   // The minimum width keeps the mascot still when the label changes between singular and plural.
   count: { color: LIVE_COLORS.text, minWidth: 96 },
   label: { color: LIVE_COLORS.secondaryText },
-  track: { height: 6, borderRadius: 3, backgroundColor: LIVE_COLORS.surface },
-  remainingTime: { height: 6, borderRadius: 3, backgroundColor: LIVE_COLORS.text },
 });

@@ -1,6 +1,6 @@
 import { useCallback, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { ScrollView } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { ErrorNotice } from "@/src/components/ui/ErrorNotice";
@@ -20,14 +20,14 @@ export const PreferenceFailureProvider = ({ children }: Props) => {
     <PreferenceFailureContext value={showBanner}>
       {children}
       {isVisible && (
-        <View style={[styles.banner, { top: insets.top + 8 }]}>
+        <ScrollView style={[styles.banner, { top: insets.top + 8 }]}>
           <ErrorNotice
             title={t("preferenceFailure.title")}
             message={t("preferenceFailure.message")}
             action={{ label: t("close"), onPress: () => setIsVisible(false) }}
             testID="preference-failure"
           />
-        </View>
+        </ScrollView>
       )}
     </PreferenceFailureContext>
   );
@@ -36,6 +36,7 @@ export const PreferenceFailureProvider = ({ children }: Props) => {
 const useStyles = createThemedStyles((colors) => ({
   banner: {
     position: "absolute",
+    maxHeight: "80%",
     left: LAYOUT.gap,
     right: LAYOUT.gap,
     borderRadius: LAYOUT.radius,

@@ -14,8 +14,9 @@ const VARIANTS = {
   /** A secondary action on the screen background. */
   secondary: { background: "card", label: "text" },
   /** A secondary action on a card or a sheet. */
-  neutral: { background: "background", label: "text" },
+  neutral: { background: "neutralButton", label: "text" },
   link: { background: null, label: "accent" },
+  dangerLink: { background: null, label: "danger" },
 } satisfies Record<string, { background: ColorName | null; label: ColorName }>;
 
 type Props = {

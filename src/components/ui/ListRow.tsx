@@ -79,5 +79,6 @@ const styles = StyleSheet.create({
   },
   wrappingRow: { flexWrap: "wrap", rowGap: 8 },
   text: { flex: 1 },
-  wrappingText: { flexGrow: 1, flexShrink: 1 },
+  // With `flexShrink`, Yoga gives a row's only flexible child a basis of 0, and nothing wraps.
+  wrappingText: { flexGrow: 1, maxWidth: "100%" },
 });

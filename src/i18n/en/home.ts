@@ -16,7 +16,7 @@ export const home = {
   },
   recovered: {
     title: "I saved your last take",
-    message: "Uhno closed {{duration}} into it.",
+    message: "Uhno closed after {{duration}}.",
     open: "See the debrief",
     dismiss: "Dismiss",
   },

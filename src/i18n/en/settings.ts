@@ -9,6 +9,8 @@ export const settings = {
     sensitivity: "Sensitivity",
     fewerFalseBeeps: "Fewer false beeps",
     fewerMisses: "Fewer misses",
+    sensitivityChanged:
+      "Your last take used {{sensitivity}}. Your best score and your progress only compare takes at the same sensitivity.",
     accuracy:
       "Most hesitations are caught within about 0.2 s. Very short ones may be missed, and similar sounds may cause a false beep.",
   },
@@ -22,6 +24,7 @@ export const settings = {
     hesitations_other: "hesitations",
     advice: "Missed one? Slide right. A false beep? Slide left.",
     failure: "Uhno couldn’t listen. Check that no call or other app is using the microphone.",
+    start: "Start talking",
     stop: "Stop",
     tryAgain: "Try again",
   },

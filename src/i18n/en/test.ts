@@ -49,8 +49,7 @@ export const test = {
     tooLittleSpeech: {
       title: "Too little speech",
       caption: "of speech",
-      message:
-        "A score takes at least {{seconds}} seconds of talking. Bring the phone closer and keep going.",
+      message: "A score takes at least {{seconds}} seconds of talking. Keep the phone close.",
     },
     failures: {
       "storage-failure": "Storage is full or unavailable. Free up some space, then try again.",

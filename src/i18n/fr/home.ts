@@ -14,8 +14,7 @@ export const home: Translation<typeof english> = {
   },
   microphoneDenied: {
     title: "Le micro est désactivé",
-    message:
-      "Autorisez-le dans les réglages du téléphone pour qu’Uhno vous entende. Votre voix reste sur l’appareil.",
+    message: "Autorisez-le dans les réglages du téléphone. Votre voix reste sur l’appareil.",
   },
   recovered: {
     title: "Prise récupérée",
@@ -25,7 +24,7 @@ export const home: Translation<typeof english> = {
   },
   test: {
     title: "Test de 60 secondes",
-    withoutScore: "Un score, toujours gratuit",
+    withoutScore: "Toujours gratuit · évaluez-vous",
     withScore: "Toujours gratuit · record : {{score}}",
   },
 };

@@ -7,11 +7,11 @@ export const onboarding: Translation<typeof english> = {
   privacy: {
     exampleBefore: "J’ai,",
     exampleFiller: "euh",
-    exampleAfter: "dirigé l’équipe",
+    exampleAfter: "une idée",
     title: "Chassez les « euh » avant le jour J",
     subtitle: "Répétez à voix haute.\nJe bipe dès que vous hésitez.",
     audioTitle: "Votre voix reste sur ce téléphone",
-    audioDescription: "Elle n’est jamais envoyée, même en sauvegarde.",
+    audioDescription: "Elle n’est envoyée nulle part.",
     offlineTitle: "Fonctionne hors ligne",
     offlineDescription: "Toute l’écoute se fait ici même.",
     accountTitle: "Ni compte, ni pistage",

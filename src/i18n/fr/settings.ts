@@ -7,11 +7,13 @@ export const settings: Translation<typeof english> = {
     title: "Détection",
     feedback: "Signal",
     feedbackModes: { beep: "Bip", vibrate: "Vibration" },
-    sampleFailure: "L’aperçu n’a pas pu être joué.",
+    sampleFailure: "Impossible d’émettre le signal.",
     language: "Langue",
     sensitivity: "Sensibilité",
     fewerFalseBeeps: "Moins de faux bips",
     fewerMisses: "Moins d’oublis",
+    sensitivityChanged:
+      "Votre dernière prise était à {{sensitivity}}. Le record et les progrès ne comparent que des prises de même sensibilité.",
     accuracy:
       "La plupart des hésitations sont repérées en 0,2 s environ. Les plus brèves peuvent passer inaperçues, et un son proche peut déclencher un faux bip.",
   },
@@ -26,6 +28,7 @@ export const settings: Translation<typeof english> = {
     advice: "Un oubli ? Glissez à droite. Un faux bip ? Glissez à gauche.",
     failure:
       "Uhno n’a pas pu vous écouter. Vérifiez qu’aucun appel ni aucune autre app n’utilise le micro.",
+    start: "Lancer l’essai",
     stop: "Arrêter",
     tryAgain: "Recommencer",
   },

@@ -51,10 +51,9 @@ export const test: Translation<typeof english> = {
         "Il faut la minute entière pour un score. Parlez jusqu’à la fin du compte à rebours.",
     },
     tooLittleSpeech: {
-      title: "Trop peu de parole",
+      title: "Temps de parole trop court",
       caption: "de parole",
-      message:
-        "Il faut parler au moins {{seconds}} secondes pour un score. Rapprochez le téléphone et lancez-vous.",
+      message: "Parlez au moins {{seconds}} secondes, assez près du téléphone.",
     },
     failures: {
       "storage-failure":

@@ -24,6 +24,7 @@ const TEXT_AND_SURFACE_PAIRS = [
   ...TONES.flatMap((tone) => [tone, "text", "secondaryText"].map((text) => [text, `${tone}Tint`])),
   ["secondaryText", "divider"],
   ["text", "selectedSegment"],
+  ["text", "neutralButton"],
   ["onSolid", "primarySolid"],
   ["onSolid", "accentSolid"],
 ];

@@ -121,6 +121,14 @@ describe("microphone step", () => {
     expect(services.transcriber.availability).toBe("available");
   });
 
+  it("says to turn the volume up on a phone without transcripts too", async () => {
+    services.transcriber.availability = "unsupported";
+
+    await answerPermissionPrompt("granted");
+
+    expect(screen.getByText("Turn the volume up")).toBeOnTheScreen();
+  });
+
   it("opens the system's settings after a denial", async () => {
     await answerPermissionPrompt("denied");
 

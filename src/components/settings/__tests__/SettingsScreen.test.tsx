@@ -1,4 +1,4 @@
-import { fireEvent, screen, within } from "@testing-library/react-native";
+import { act, fireEvent, screen, within } from "@testing-library/react-native";
 
 import { createFakeAudio } from "@/dev/fakes/fakeHesitationModel";
 import { insertSampleSession } from "@/dev/samples/insertSampleSession";
@@ -58,6 +58,24 @@ describe("detection", () => {
     await flushUpdates();
 
     expect((await readStoredPreferences()).sensitivity).toBe(expectedSensitivity);
+  });
+
+  it("names the last session's sensitivity after a change", async () => {
+    await insertSampleSession(services, { sensitivity: 50 });
+    await renderSettings();
+
+    fireEvent(screen.getByLabelText("Sensitivity"), "valueChange", 70);
+    await flushUpdates();
+
+    expect(screen.getByText(/^Your last take used 50\./)).toBeOnTheScreen();
+  });
+
+  it("has no note at the last session's sensitivity", async () => {
+    await insertSampleSession(services, { sensitivity: 50 });
+
+    await renderSettings();
+
+    expect(screen.queryByText(/^Your last take used/)).toBeNull();
   });
 
   it("states the accuracy", async () => {
@@ -126,6 +144,17 @@ describe("sensitivity trial", () => {
     await startTrial();
 
     expect(screen.getByText("The microphone is off")).toBeOnTheScreen();
+  });
+
+  it("offers to start after a grant in the system's settings", async () => {
+    services.microphone.permission = "denied";
+    await startTrial();
+
+    services.microphone.permission = "granted";
+    act(() => services.system.setForeground(true));
+    await flushUpdates();
+
+    expect(screen.getByRole("button", { name: "Start talking" })).toBeEnabled();
   });
 
   it("explains a microphone that fails to open", async () => {
