@@ -75,7 +75,7 @@ export const coaching = {
     analysisCount_other: "{{count}} analyses",
     talkCount_one: "{{count}} talk",
     talkCount_other: "{{count}} talks",
-    freeUses: "Left on the free plan: {{analyses}}, and {{talks}} with the live coach.",
+    freeUses: "Left on the free plan: {{analyses}} and {{talks}} with the live coach.",
     unavailable: "The AI coach isn’t available in this version of Uhno.",
   },
 };

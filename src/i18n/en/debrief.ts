@@ -63,7 +63,7 @@ export const debrief = {
   comparison: {
     short: "Talk for 10 seconds for a full debrief",
     "mostly-silent": "Too little speech to compare this take",
-    first: "Your next take is compared with it",
+    first: "Later takes are compared to this one",
     fewer: "{{change}} fewer a minute than last time",
     more: "{{change}} more a minute than last time",
     same: "The same rate as last time",
