@@ -20,15 +20,15 @@ export const transcription = {
   requestFailure: "That didn’t work. Please try again.",
   downloadFailure: "The download didn’t finish. Check your connection, then try again.",
   "permission-undetermined": {
-    title: "Allow speech recognition",
+    title: "Allow the microphone",
     message:
-      "Pace and cautious phrases need a transcript. It’s made on your phone, and your audio never leaves it.",
+      "Pace and cautious phrases need a transcript. Your phone needs microphone access to make one. Your audio never leaves it.",
     action: "Allow",
   },
   "permission-denied": {
-    title: "Speech recognition is off",
+    title: "Microphone access is off",
     message:
-      "Pace and cautious phrases need a transcript. Turn on Speech Recognition for Uhno in Settings. Your audio stays on your phone.",
+      "Pace and cautious phrases need a transcript. Your phone needs microphone access to make one: turn it on for Uhno in Settings.",
   },
   "language-not-installed": {
     title: "Download {{language}} for transcripts",

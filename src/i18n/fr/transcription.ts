@@ -23,15 +23,15 @@ export const transcription: Translation<typeof english> = {
   requestFailure: "Cela n’a pas fonctionné. Veuillez réessayer.",
   downloadFailure: "Le téléchargement n’a pas abouti. Vérifiez votre connexion, puis réessayez.",
   "permission-undetermined": {
-    title: "Autorisez la reconnaissance vocale",
+    title: "Autorisez le micro",
     message:
-      "Le débit et les formules prudentes nécessitent une transcription. Elle se fait sur votre téléphone, et l’audio n’en sort jamais.",
+      "Le débit et les formules prudentes nécessitent une transcription. Pour la faire, votre téléphone exige l’accès au micro. L’audio n’en sort jamais.",
     action: "Autoriser",
   },
   "permission-denied": {
-    title: "Reconnaissance vocale désactivée",
+    title: "Accès au micro désactivé",
     message:
-      "Le débit et les formules prudentes nécessitent une transcription. Activez Reconnaissance vocale pour Uhno dans les réglages. L’audio reste sur votre téléphone.",
+      "Le débit et les formules prudentes nécessitent une transcription. Pour la faire, votre téléphone exige l’accès au micro. Activez-le pour Uhno dans les réglages.",
   },
   "language-not-installed": {
     title: "Téléchargez {{language}}",
