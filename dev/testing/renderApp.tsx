@@ -21,8 +21,9 @@ export const flushUpdates = () => act(() => waitMs(2));
 /** Launches the whole app. To relaunch it, unmount it and call this with the same services. */
 export const renderApp = async (services: Services, { routes, preferences }: Options = {}) => {
   await storePreferences(services, { hasCompletedOnboarding: true, ...preferences });
+  // With the same `services` object, App would reuse the dependencies of the previous launch.
   const result = render(
-    <App services={services} initialRoutes={routes && [{ name: "Home" }, ...routes]} />,
+    <App services={{ ...services }} initialRoutes={routes && [{ name: "Home" }, ...routes]} />,
   );
   await flushUpdates(); // Storage opens and the first screen mounts.
   await flushUpdates(); // That screen's queries resolve.

@@ -2,6 +2,7 @@ import FontAwesome6 from "@expo/vector-icons/FontAwesome6";
 import { QueryClientProvider } from "@tanstack/react-query";
 import { loadAsync as loadFonts } from "expo-font";
 import * as SplashScreen from "expo-splash-screen";
+import type { TFunction } from "i18next";
 import { useCallback, useEffect, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -19,6 +20,23 @@ const loadAppFonts = () =>
     console.warn("Fonts failed to load; text uses the system font.", error);
   });
 
+const dependenciesByServices = new WeakMap<Services, Promise<AppDependencies>>();
+
+/**
+ * Android mounts the app again in a running JavaScript runtime when it recreates the activity. A
+ * second recorder, transcription queue and launch recovery would race the first.
+ */
+const getOrCreateDependencies = (services: Services, t: TFunction<"common">) => {
+  const creation =
+    dependenciesByServices.get(services) ??
+    createAppDependencies(services, t).catch((error: unknown) => {
+      dependenciesByServices.delete(services);
+      throw error;
+    });
+  dependenciesByServices.set(services, creation);
+  return creation;
+};
+
 type Props = { services: Services; children: ReactNode };
 
 /** Keeps the splash screen up until fonts and storage are ready. */
@@ -29,7 +47,7 @@ export const DependenciesProvider = ({ services, children }: Props) => {
 
   const initializeApp = useCallback(() => {
     const fontLoading = loadAppFonts();
-    createAppDependencies(services, t)
+    getOrCreateDependencies(services, t)
       // The failure screen needs the fonts too.
       .finally(() => fontLoading)
       .then(setDependencies)

@@ -20,7 +20,7 @@ export const PreferenceFailureProvider = ({ children }: Props) => {
     <PreferenceFailureContext value={showBanner}>
       {children}
       {isVisible && (
-        <ScrollView style={[styles.banner, { top: insets.top + 8 }]}>
+        <ScrollView style={[styles.banner, { top: insets.top }]}>
           <ErrorNotice
             title={t("preferenceFailure.title")}
             message={t("preferenceFailure.message")}
@@ -40,6 +40,6 @@ const useStyles = createThemedStyles((colors) => ({
     left: LAYOUT.gap,
     right: LAYOUT.gap,
     borderRadius: LAYOUT.radius,
-    boxShadow: `0 6px 24px ${colors.scrim}`,
+    boxShadow: `0 8px 20px -8px ${colors.scrim}`,
   },
 }));

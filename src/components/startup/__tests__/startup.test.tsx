@@ -1,9 +1,10 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, render, screen } from "@testing-library/react-native";
 import { loadAsync as loadFonts } from "expo-font";
 
 import { insertSampleSession } from "@/dev/samples/insertSampleSession";
-import { pressButton, renderApp } from "@/dev/testing/renderApp";
+import { flushUpdates, pressButton, renderApp } from "@/dev/testing/renderApp";
 import { createTestServices } from "@/dev/testing/testServices";
+import { App } from "@/src/App";
 
 jest.mock("expo-font", () => ({ ...jest.requireActual("expo-font"), loadAsync: jest.fn() }));
 
@@ -17,6 +18,20 @@ it("opens Home when the fonts fail to load", async () => {
   await renderApp(createTestServices());
 
   expect(screen.getByTestId("home-screen")).toBeOnTheScreen();
+});
+
+it("opens storage once when Android mounts the app again in the same process", async () => {
+  const services = createTestServices();
+  const openDatabase = jest.spyOn(services.database, "open");
+  render(<App services={services} />);
+  await flushUpdates();
+  screen.unmount();
+
+  render(<App services={services} />);
+  await flushUpdates();
+
+  expect(screen.getByTestId("onboarding-privacy")).toBeOnTheScreen();
+  expect(openDatabase).toHaveBeenCalledTimes(1);
 });
 
 describe("a database that does not open", () => {
