@@ -11,7 +11,7 @@ type Props = { testID: string };
 
 /** Shows and sets the practice language. */
 export const LanguageSwitch = ({ testID }: Props) => {
-  const { t } = useTranslation("home");
+  const { t } = useTranslation();
   const [language, setLanguage] = usePreference("language");
   return (
     <SegmentedControl

@@ -5,7 +5,7 @@ import { useDependencies } from "@/src/hooks/useDependencies";
 import { Notice } from "./Notice";
 
 export const MicrophoneDeniedNotice = () => {
-  const { t } = useTranslation(["home", "common"]);
+  const { t } = useTranslation();
   const { system } = useDependencies().services;
   return (
     <Notice
@@ -13,7 +13,7 @@ export const MicrophoneDeniedNotice = () => {
       title={t("microphoneDenied.title")}
       message={t("microphoneDenied.message")}
       action={{
-        label: t("common:openSettings"),
+        label: t("openSettings"),
         onPress: () => void system.openSettings(),
         testID: "open-system-settings",
       }}

@@ -8,6 +8,12 @@ export const common = {
   openSettings: "Open Settings",
   today: "Today",
   yesterday: "Yesterday",
+  practiceLanguage: "Practice language",
+  microphoneDenied: {
+    title: "The microphone is off",
+    message:
+      "Allow it in your phone’s settings so that Uhno can hear you. Your audio stays on this phone.",
+  },
   startupFailure: {
     title: "Your sessions can’t be opened",
     message:

@@ -1,6 +1,5 @@
 export const home = {
   settings: "Settings",
-  practiceLanguage: "Practice language",
   start: "Start",
   startHint: "Starts listening and recording a take",
   greeting: {
@@ -8,11 +7,6 @@ export const home = {
     ready: "Put me on the table and start talking.",
     quotaReached: "Out of minutes? The test is still free.",
     microphoneDenied: "I can’t hear you right now.",
-  },
-  microphoneDenied: {
-    title: "The microphone is off",
-    message:
-      "Allow it in your phone’s settings so that Uhno can hear you. Your audio stays on this phone.",
   },
   recovered: {
     title: "I saved your last take",

@@ -11,6 +11,11 @@ export const common: Translation<typeof english> = {
   openSettings: "Ouvrir les réglages",
   today: "Aujourd’hui",
   yesterday: "Hier",
+  practiceLanguage: "Langue d’entraînement",
+  microphoneDenied: {
+    title: "Le micro est désactivé",
+    message: "Autorisez-le dans les réglages du téléphone. Votre voix reste sur l’appareil.",
+  },
   startupFailure: {
     title: "Impossible d’ouvrir vos séances",
     message:

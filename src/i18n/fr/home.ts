@@ -3,7 +3,6 @@ import type { Translation } from "@/src/i18n/translation";
 
 export const home: Translation<typeof english> = {
   settings: "Réglages",
-  practiceLanguage: "Langue d’entraînement",
   start: "Démarrer",
   startHint: "Lance l’écoute et l’enregistrement d’une prise",
   greeting: {
@@ -11,10 +10,6 @@ export const home: Translation<typeof english> = {
     ready: "Posez-moi sur la table et lancez-vous.",
     quotaReached: "Minutes épuisées ? Le test reste gratuit.",
     microphoneDenied: "Je ne vous entends pas pour l’instant.",
-  },
-  microphoneDenied: {
-    title: "Le micro est désactivé",
-    message: "Autorisez-le dans les réglages du téléphone. Votre voix reste sur l’appareil.",
   },
   recovered: {
     title: "Prise récupérée",
