@@ -6,7 +6,7 @@ import { decodeClip } from "@/scripts/evaluate/ffmpeg";
 import { advanceOnboarding, countBeeps, pressButton, runDetectCommand, test } from "./preview";
 import { createTalkWithThreeHesitations } from "./synthesizedTalk";
 
-const { CORPUS_DIRECTORY } = process.env;
+const CORPUS_DIRECTORY = process.env.CORPUS_DIRECTORY;
 
 const startSession = async (page) => {
   await advanceOnboarding(page);
@@ -51,9 +51,8 @@ test("beeps and winces at the fillers of a real meeting, and keeps the session",
 test("recovers a session when the page reloads while it records", async ({ openPreview }) => {
   const { page } = await openPreview(createTalkWithThreeHesitations());
   await startSession(page);
-  await expect(page.getByTestId("live-count")).toHaveText("3", { timeout: 60_000 });
-  // A kill may lose the last second.
-  await page.waitForTimeout(1500);
+  // The third hesitation is at about 15 s.
+  await expect(page.getByTestId("live-time")).toHaveText(/^0:2/, { timeout: 60_000 });
 
   const sessionRow = await reloadAndGetSessionRow(page);
 
