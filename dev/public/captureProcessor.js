@@ -1,5 +1,3 @@
-/* global AudioWorkletProcessor, registerProcessor */
-
 /** Forwards each block of microphone samples to the main thread. */
 class CaptureProcessor extends AudioWorkletProcessor {
   process([[samples]]) {

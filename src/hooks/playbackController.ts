@@ -13,8 +13,6 @@ export type PlaybackState = {
   hasFailed: boolean;
 };
 
-export type PlaybackController = ReturnType<typeof createPlaybackController>;
-
 type Dependencies = Pick<Services, "audioPlayer"> & { audioPath: string };
 
 const START_TOLERANCE_MS = 1000;

@@ -29,8 +29,6 @@ type Dependencies = ActiveSessionDependencies & {
   onSessionChange: (sessionId: string) => void;
 };
 
-export type Recorder = ReturnType<typeof createRecorder>;
-
 const getPhaseWithoutAudio = (endReason: LiveEndReason): RecorderPhase => {
   switch (endReason) {
     case "microphone-failure":

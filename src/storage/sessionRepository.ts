@@ -29,8 +29,6 @@ export type SessionOverview = Session &
 
 export type StorageUsage = { usedBytes: number; sessionCount: number };
 
-export type SessionRepository = ReturnType<typeof createSessionRepository>;
-
 type Dependencies = { sql: SqlClient; audioFileStore: AudioFileStore };
 
 /** Reads, renames and deletes finished sessions. A session that is recording is not visible. */
