@@ -12,7 +12,7 @@ export type TranscriptItem = TimeRange &
     | { kind: "pause" }
   );
 
-type TranscriptSource = Pick<SessionDetail, "language" | "words" | "hesitations" | "pauses">;
+export type TranscriptSource = Pick<SessionDetail, "language" | "words" | "hesitations" | "pauses">;
 
 const MIN_PARAGRAPH_WORD_COUNT = 35;
 const MAX_PARAGRAPH_WORD_COUNT = 70;

@@ -36,6 +36,14 @@ export const useSessionOverview = (sessionId: string) => {
   });
 };
 
+export const useWordsAndPauses = (sessionId: string) => {
+  const { sessionRepository } = useDependencies();
+  return useQuery({
+    queryKey: ["session", sessionId, "words-and-pauses"],
+    queryFn: () => sessionRepository.getWordsAndPauses(sessionId),
+  });
+};
+
 export const useSessionDetail = (sessionId: string) => {
   const { sessionRepository } = useDependencies();
   return useQuery({

@@ -20,6 +20,7 @@ import {
   readPeaks,
   readSegments,
   readSessions,
+  readWordsAndPauses,
 } from "./sessionRows";
 import type { SqlClient, SqlReader } from "./sqlClient";
 
@@ -57,6 +58,8 @@ export const createSessionRepository = ({ sql, audioFileStore }: Dependencies) =
         segments: await readSegments(reader, sessionId),
         cautiousPhraseCount: await countCautiousPhrases(reader, sessionId),
       })),
+
+    getWordsAndPauses: (sessionId: string) => readWordsAndPauses(sql, sessionId),
 
     getSessionDetail: (sessionId: string): Promise<SessionDetail | null> =>
       readSessionWith(sessionId, (reader) => readChildRecords(reader, sessionId)),

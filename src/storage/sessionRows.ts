@@ -109,15 +109,10 @@ export const readPeaks = async (sql: SqlReader, sessionId: string): Promise<Uint
   return peaks;
 };
 
-export const readChildRecords = async (
+export const readWordsAndPauses = async (
   sql: SqlReader,
   sessionId: string,
-): Promise<Omit<SessionDetail, keyof Session>> => {
-  const [{ transcript }] = await sql.query(
-    z.object({ transcript: z.string().nullable() }),
-    "SELECT transcript FROM sessions WHERE id = ?",
-    [sessionId],
-  );
+): Promise<Pick<SessionDetail, "words" | "pauses">> => {
   const wordRows = await sql.query(
     z.object({ wordsJson: z.string() }),
     "SELECT words_json AS wordsJson FROM transcript_segments WHERE session_id = ? ORDER BY start_ms",
@@ -129,6 +124,19 @@ export const readChildRecords = async (
      FROM pauses WHERE session_id = ? ORDER BY start_ms`,
     [sessionId],
   );
+  const words = wordRows.flatMap(({ wordsJson }) => wordsSchema.parse(JSON.parse(wordsJson)));
+  return { words, pauses };
+};
+
+export const readChildRecords = async (
+  sql: SqlReader,
+  sessionId: string,
+): Promise<Omit<SessionDetail, keyof Session>> => {
+  const [{ transcript }] = await sql.query(
+    z.object({ transcript: z.string().nullable() }),
+    "SELECT transcript FROM sessions WHERE id = ?",
+    [sessionId],
+  );
   const coachTips = await sql.query(
     z.object({ offsetMs: z.number(), text: z.string() }),
     "SELECT offset_ms AS offsetMs, text FROM coach_tips WHERE session_id = ? ORDER BY offset_ms",
@@ -137,8 +145,7 @@ export const readChildRecords = async (
 
   return {
     transcript,
-    words: wordRows.flatMap(({ wordsJson }) => wordsSchema.parse(JSON.parse(wordsJson))),
-    pauses,
+    ...(await readWordsAndPauses(sql, sessionId)),
     coachTips,
     segments: await readSegments(sql, sessionId),
     hesitations: await readHesitations(sql, sessionId),

@@ -3,12 +3,12 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useStore } from "zustand";
 
-import type { SessionDetail } from "@/src/domain/session";
 import {
   findRangeIndex,
   listParagraphItems,
   type TranscriptItem,
   type TranscriptParagraph,
+  type TranscriptSource,
 } from "@/src/domain/transcriptLayout";
 import { useFormatters } from "@/src/hooks/useFormatters";
 import { createThemedStyles, LAYOUT } from "@/src/theme/theme";
@@ -19,7 +19,7 @@ import type { SessionPlayer } from "./useSessionPlayer";
 /** As playback moves to the next word, two tokens render instead of the whole paragraph. */
 const MemoizedToken = memo(TranscriptToken);
 
-type Props = { session: SessionDetail; paragraph: TranscriptParagraph; player: SessionPlayer };
+type Props = { session: TranscriptSource; paragraph: TranscriptParagraph; player: SessionPlayer };
 
 export const ParagraphRow = ({ session, paragraph, player }: Props) => {
   const { t } = useTranslation("sessionDetail");

@@ -9,7 +9,7 @@ import { Screen, useBottomPadding } from "@/src/components/ui/Screen";
 import { ScreenHeader } from "@/src/components/ui/ScreenHeader";
 import { summarizeSession } from "@/src/domain/sessionSummary";
 import { splitIntoParagraphs } from "@/src/domain/transcriptLayout";
-import { useSessionDetail } from "@/src/hooks/sessionQueries";
+import { useWordsAndPauses } from "@/src/hooks/sessionQueries";
 import type { SessionOverview } from "@/src/storage/sessionRepository";
 import { createThemedStyles, LAYOUT } from "@/src/theme/theme";
 
@@ -32,8 +32,11 @@ export const SessionReview = ({ session }: Props) => {
   const styles = useStyles();
   const paddingBottom = useBottomPadding();
   const player = useSessionPlayer(session);
-  const detailQuery = useSessionDetail(session.id);
-  const detail = detailQuery.data;
+  const wordsQuery = useWordsAndPauses(session.id);
+  const detail = useMemo(
+    () => wordsQuery.data && { ...session, ...wordsQuery.data },
+    [session, wordsQuery.data],
+  );
   const summary = useMemo(() => summarizeSession(session), [session]);
   const paragraphs = useMemo(() => splitIntoParagraphs(detail?.words ?? []), [detail?.words]);
   const { listRef, isPlayerOffscreen, scrollToTime, handlePlayerLayout, handleScroll } =
@@ -61,7 +64,7 @@ export const SessionReview = ({ session }: Props) => {
       <TranscriptHeader
         session={session}
         coverage={summary?.transcriptCoverage ?? null}
-        wordsQuery={detailQuery}
+        wordsQuery={wordsQuery}
         paragraphs={paragraphs}
         player={player}
         onShowTime={scrollToTime}
