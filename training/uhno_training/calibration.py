@@ -1,4 +1,4 @@
-"""From the network's logits to the hesitation probability that the app thresholds."""
+"""From the network's logit to the hesitation probability that the app thresholds."""
 
 from dataclasses import dataclass
 
@@ -8,15 +8,17 @@ from torch import Tensor
 
 @dataclass(frozen=True)
 class Calibration:
-    """bias sets the operating point at sensitivity 50, and the weights the slider's range."""
+    """bias sets the operating point, and smoothing trades latency for precision."""
 
-    hesitation_weight: float
-    event_weight: float
     bias: float
+    # The weight of the past in the exponential moving average of the probability.
+    smoothing: float
 
-    def compute_probability(self, hesitation_logit: Tensor, event_logit: Tensor) -> Tensor:
-        logit = self.hesitation_weight * hesitation_logit + self.event_weight * event_logit
-        return torch.sigmoid(logit + self.bias)
+    def compute_probability(self, hesitation_logit: Tensor) -> Tensor:
+        return torch.sigmoid(hesitation_logit + self.bias)
+
+    def smooth_probability[Value: (float, Tensor)](self, current: Value, previous: Value) -> Value:
+        return current + self.smoothing * (previous - current)
 
 
 def compute_retention(hesitation_logit: Tensor) -> Tensor:
@@ -30,6 +32,6 @@ def hold_probability(current: Tensor, previous: Tensor, hesitation_logit: Tensor
 
 
 CALIBRATIONS = {
-    "en": Calibration(hesitation_weight=0.6, event_weight=0.4, bias=-0.8),
-    "fr": Calibration(hesitation_weight=0.6, event_weight=0.4, bias=-0.8),
+    "en": Calibration(bias=-1.5, smoothing=0.5),
+    "fr": Calibration(bias=-0.7, smoothing=0.7),
 }

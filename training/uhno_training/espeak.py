@@ -61,3 +61,9 @@ def create_espeak_clip(language: str, rng: Generator) -> Clip:
     else:
         text = f"[[{'m:' * int(rng.integers(2, 9))}]]"
     return create_isolated_clip(speak_text(text, language, words_per_minute, rng), token, rng)
+
+
+def create_short_espeak_filler(language: str, rng: Generator) -> Clip:
+    text = {"en": "uh", "fr": "euh"}[language]
+    samples = speak_text(text, language, int(rng.integers(80, 115)), rng)
+    return create_isolated_clip(samples, "uh", rng)

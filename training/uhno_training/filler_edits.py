@@ -101,6 +101,18 @@ def create_deliberate_filler(source: SourceFiller, rng: Generator) -> Clip:
     return create_isolated_clip(synthesize_speech(filler, rng), source.event.token, rng)
 
 
+def create_falling_filler(source: SourceFiller, rng: Generator) -> Clip:
+    """Return a short filler with the falling pitch and level of a word that is said alone."""
+    filler = sustain_sound(source.filler, int(rng.integers(30, 50)), rng)
+    ramp = np.linspace(0, 1, len(filler))
+    falling = Utterance(
+        filler.pitch_hz * np.exp(-rng.uniform(0.05, 0.4) * ramp),
+        filler.envelope - rng.uniform(0, 2.5) * ramp[:, None] ** 2,
+    )
+    samples = synthesize_speech(convert_voice(falling, draw_pitch(rng)), rng)
+    return create_isolated_clip(samples, source.event.token, rng)
+
+
 def get_nasal_ending(source: SourceFiller) -> Utterance | None:
     """Return the final "m" of an "um", if it has far less energy above 500 Hz than the vowel."""
     filler = source.filler

@@ -20,7 +20,10 @@ PHONE_BLOCK_COUNT = 6
 
 
 class Logits(NamedTuple):
-    """Outputs of shape [batch, frame], or [batch, frame, class] for phone and word."""
+    """Outputs of shape [batch, frame], or [batch, frame, class] for phone and word.
+
+    event, phone and word are auxiliary: they have a loss, but the exported graph omits them.
+    """
 
     hesitation: Tensor
     event: Tensor
@@ -45,13 +48,13 @@ class NormalizedConvolution(nn.Module):
 
 
 class ResidualBlock(nn.Module):
-    def __init__(self, dilation: int) -> None:
+    def __init__(self, dilation: int, dropout_rate: float) -> None:
         super().__init__()
         self.dilated = NormalizedConvolution(
             nn.Conv2d(CHANNEL_COUNT, CHANNEL_COUNT, (1, 3), dilation=(1, dilation), bias=False),
             history_length=2 * dilation,
         )
-        self.dropout = nn.Dropout2d(0.05)
+        self.dropout = nn.Dropout2d(dropout_rate)
         self.pointwise = nn.Conv2d(CHANNEL_COUNT, CHANNEL_COUNT, 1)
 
     def forward(self, inputs: Tensor) -> Tensor:
@@ -62,7 +65,7 @@ class ResidualBlock(nn.Module):
 class HesitationNetwork(nn.Module):
     """Every layer pads its past with zeros, which equals the streaming graph's zero state."""
 
-    def __init__(self) -> None:
+    def __init__(self, dropout_rate: float = 0.0) -> None:
         super().__init__()
         self.first = NormalizedConvolution(
             nn.Conv2d(1, FIRST_CHANNEL_COUNT, (5, 4), 2, (2, 0), bias=False), history_length=2
@@ -77,7 +80,9 @@ class HesitationNetwork(nn.Module):
             nn.Conv2d(SECOND_CHANNEL_COUNT * BAND_COUNT // 4, CHANNEL_COUNT, 1, bias=False),
             history_length=0,
         )
-        self.blocks = nn.Sequential(*(ResidualBlock(dilation) for dilation in DILATIONS))
+        self.blocks = nn.Sequential(
+            *(ResidualBlock(dilation, dropout_rate) for dilation in DILATIONS)
+        )
         self.score_head = nn.Linear(CHANNEL_COUNT, 4)
         self.phone_head = nn.Linear(CHANNEL_COUNT, PHONE_CLASS_COUNT)
         self.word_head = nn.Linear(CHANNEL_COUNT, WORD_CLASS_COUNT)

@@ -23,11 +23,13 @@ def compute_logits(network: HesitationNetwork, samples: Signal) -> Logits:
 
 def compute_probabilities(logits: Logits, calibration: Calibration) -> list[float]:
     """Apply hold_probability's recurrence to a whole clip."""
-    currents = calibration.compute_probability(logits.hesitation, logits.event).tolist()
+    currents = calibration.compute_probability(logits.hesitation).tolist()
     retentions = compute_retention(logits.hesitation).tolist()
     probabilities = [0.0]
+    average = 0.0
     for current, retention in zip(currents, retentions, strict=True):
-        probabilities.append(max(current, probabilities[-1] * retention))
+        average = calibration.smooth_probability(current, average)
+        probabilities.append(max(average, probabilities[-1] * retention))
     return probabilities[1:]
 
 

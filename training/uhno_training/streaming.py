@@ -80,6 +80,7 @@ class StreamingModel(nn.Module):
             2 * BAND_COUNT,
             FIRST_CHANNEL_COUNT * BAND_COUNT // 2,
             1,
+            1,
             *(length for dilation in DILATIONS for length in get_history_lengths(dilation)),
         ]
 
@@ -98,8 +99,8 @@ class StreamingModel(nn.Module):
         return compress_bands(self.mel_filters(magnitudes)).view(1, -1)
 
     def forward(self, samples: Tensor, state: Tensor) -> tuple[Tensor, Tensor]:
-        past_samples, past_features, past_maps, past_probability, *histories = torch.split(
-            state, self.state_lengths, dim=1
+        past_samples, past_features, past_maps, past_average, past_probability, *histories = (
+            torch.split(state, self.state_lengths, dim=1)
         )
         features = self.compute_features(past_samples, samples)
         feature_window = torch.cat([past_features, features], dim=1).view(1, 1, 4, BAND_COUNT)
@@ -114,12 +115,15 @@ class StreamingModel(nn.Module):
             next_histories += [*history[1:], hidden]
             hidden = block(hidden, history)
 
-        hesitation, event, um, speech = self.score_head(hidden).split(1, dim=1)
-        probability = hold_probability(
-            self.calibration.compute_probability(hesitation, event), past_probability, hesitation
+        hesitation, _, um, speech = self.score_head(hidden).split(1, dim=1)
+        average = self.calibration.smooth_probability(
+            self.calibration.compute_probability(hesitation), past_average
         )
+        probability = hold_probability(average, past_probability, hesitation)
         um_score = um.sigmoid()
         scores = torch.cat([probability, um_score, 1 - um_score, speech.sigmoid()], dim=1)
-        next_state = torch.cat([samples, features, maps, probability, *next_histories], dim=1)
+        next_state = torch.cat(
+            [samples, features, maps, average, probability, *next_histories], dim=1
+        )
         # ONNX Runtime's approximate Sigmoid can leave [0, 1] by a rounding error.
         return scores.clamp(0, 1), next_state

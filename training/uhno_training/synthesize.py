@@ -1,21 +1,34 @@
-"""Create the sets of isolated fillers, words and hums: espeak-en, espeak-fr and deliberate."""
+"""Create the sets of isolated fillers, words, hums and noises that both languages use."""
 
 import argparse
 from pathlib import Path
 
 import numpy as np
 from numpy.random import Generator
+from scipy import signal
 
-from .clips import SPEECH_COLUMN, Clip, load_clips, save_clips, slice_clip
-from .espeak import create_espeak_clip
+from .clips import (
+    SPEECH_COLUMN,
+    Clip,
+    concatenate_clips,
+    create_clip,
+    create_silence,
+    load_clips,
+    save_clips,
+    slice_clip,
+)
+from .espeak import create_espeak_clip, create_short_espeak_filler
+from .features import HOP_MS
 from .filler_edits import (
     SourceFiller,
     analyze_filler,
     create_deliberate_filler,
     create_deliberate_word,
+    create_falling_filler,
     create_hum,
     get_nasal_ending,
 )
+from .labels import count_active_words
 from .vocoder import Utterance, analyze_speech
 
 
@@ -56,6 +69,55 @@ def create_deliberate_clips(
     ]
 
 
+def create_noise_onset(noise: Clip, rng: Generator) -> Clip:
+    """Return silence and then a noise, so that an onset alone does not read as speech."""
+    hop_count = min(noise.hop_count, int(rng.integers(30, 170)))
+    start_hop = int(rng.integers(noise.hop_count - hop_count + 1))
+    silence = create_silence(int(rng.integers(20, 80)))
+    return concatenate_clips([silence, slice_clip(noise, start_hop, start_hop + hop_count)])
+
+
+def extract_coughs(meetings: list[Clip]) -> list[Clip]:
+    coughs = []
+    for clip in meetings:
+        for word in clip.words:
+            hops = (word.start_ms // HOP_MS, word.end_ms // HOP_MS)
+            if word.text == "[cough]" and set(count_active_words(clip)[slice(*hops)]) == {1}:
+                coughs.append(create_clip(slice_clip(clip, *hops).samples, label=0))
+    return coughs
+
+
+def save_noise_onsets(workspace: Path, meetings: list[Clip]) -> None:
+    rng = np.random.default_rng(2)
+    noises = load_clips(workspace, "train", "noise")
+    long_noises = [clip for clip in noises if clip.hop_count > 200]
+    sounds = noises + 3 * (long_noises + extract_coughs(meetings))
+    clips = [create_noise_onset(sound, rng) for sound in draw_items(sounds, 1500, rng)]
+    save_clips(workspace, "train", "noise-onsets", clips)
+
+
+def save_shifted_noises(workspace: Path) -> None:
+    """Resample the noises, which moves engines and animals into the pitch range of a voice."""
+    clips = [
+        create_clip(signal.resample_poly(noise.samples, up, down), label=0)
+        for noise in load_clips(workspace, "train", "noise")
+        for up, down in ((3, 4), (4, 3), (7, 4))
+        if noise.hop_count > 200
+    ]
+    save_clips(workspace, "train", "noise-shifted", clips)
+
+
+def save_short_fillers(workspace: Path) -> None:
+    """Without these, a short "uh" that is said alone is classified as the vowel of "up"."""
+    rng = np.random.default_rng(3)
+    sources = analyze_fillers(load_clips(workspace, "train", "ami-headset"), is_french_native=False)
+    clips = [
+        *(create_falling_filler(source, rng) for source in draw_items(sources, 200, rng)),
+        *(create_short_espeak_filler(language, rng) for language in ["en", "en", "fr"] * 130),
+    ]
+    save_clips(workspace, "train", "short-fillers", clips)
+
+
 def main() -> None:
     parser = argparse.ArgumentParser(description=__doc__)
     parser.add_argument("workspace", type=Path)
@@ -77,6 +139,9 @@ def main() -> None:
     words = analyze_clips(load_clips(workspace, "train", "speech-commands"))
     clips = create_deliberate_clips(english_sources + french_sources[::3], words, rng)
     save_clips(workspace, "train", "deliberate", clips)
+    save_noise_onsets(workspace, meetings)
+    save_shifted_noises(workspace)
+    save_short_fillers(workspace)
 
 
 if __name__ == "__main__":

@@ -4,7 +4,6 @@ import argparse
 import copy
 import tempfile
 import time
-import zlib
 from collections import defaultdict
 from pathlib import Path
 
@@ -17,7 +16,7 @@ from .batches import BatchSampler
 from .clips import Clip, load_clips
 from .labels import mask_drawn_out_words
 from .losses import compute_losses
-from .network import HesitationNetwork, load_network
+from .network import HesitationNetwork
 from .optimizer import Muon
 from .recipes import RECIPES, Recipe
 
@@ -29,6 +28,16 @@ AVERAGE_DECAY = 0.999
 
 def get_checkpoint_path(workspace: Path, recipe_name: str) -> Path:
     return workspace / "checkpoints" / f"{recipe_name}.pt"
+
+
+def create_network(workspace: Path, recipe: Recipe) -> HesitationNetwork:
+    network = HesitationNetwork(recipe.dropout_rate)
+    paths = [get_checkpoint_path(workspace, name) for name in recipe.initial_checkpoints]
+    if states := [torch.load(path) for path in paths]:
+        network.load_state_dict(
+            {name: sum(state[name] for state in states) / len(states) for name in states[0]}
+        )
+    return network
 
 
 def get_learning_rate(recipe: Recipe, step: int) -> float:
@@ -51,13 +60,11 @@ def run_process(
     distributed.init_process_group("gloo", store_url, world_size=recipe.process_count, rank=rank)
     torch.set_num_threads(1)
     torch.set_flush_denormal(True)
-    seed = zlib.crc32(recipe_name.encode()) + rank
+    seed = recipe.seed + rank
     torch.manual_seed(seed)
     sampler = BatchSampler(workspace, clip_sets, recipe.set_weights, np.random.default_rng(seed))
 
-    network = HesitationNetwork()
-    if recipe.initial_checkpoint:
-        network = load_network(get_checkpoint_path(workspace, recipe.initial_checkpoint)).train()
+    network = create_network(workspace, recipe)
     kernels = [parameter for parameter in network.parameters() if parameter.ndim == 4]
     for kernel in kernels:
         kernel.data = kernel.data.to(memory_format=torch.channels_last)
