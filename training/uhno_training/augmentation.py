@@ -66,7 +66,7 @@ class Augmenter:
             samples = self.add_reverberation(samples)
         if self.rng.random() < (0.75 if is_close_microphone else 0.45):
             samples = self.add_noise(samples)
-        return np.clip(samples * self.draw_gain(-30, 10), -1, 1)
+        return np.asarray(np.clip(samples * self.draw_gain(-30, 10), -1, 1))
 
     def draw_frequency_response(self) -> Tensor:
         bands = np.arange(BAND_COUNT)

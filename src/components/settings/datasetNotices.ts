@@ -7,6 +7,7 @@ const LICENSE_URLS = {
   "CC BY 4.0": "https://creativecommons.org/licenses/by/4.0/",
   "CC BY-SA 3.0": "https://creativecommons.org/licenses/by-sa/3.0/",
   "CC BY-SA 4.0": "https://creativecommons.org/licenses/by-sa/4.0/",
+  "GPL-3.0-or-later": "https://www.gnu.org/licenses/gpl-3.0.html",
 };
 
 /** Authors of the ESC-10 clips that require attribution. */
@@ -74,7 +75,8 @@ const DATASETS: Dataset[] = [
     name: "Artikulate",
     author: "KDE",
     licenses: ["CC BY-SA 3.0"],
-    credit: "French phrases, by the contributors to KDE Artikulate.",
+    credit:
+      "French phrases, by the contributors to KDE Artikulate. Used to evaluate, not to train.",
   },
   {
     name: "Lingua Libre",
@@ -83,7 +85,7 @@ const DATASETS: Dataset[] = [
     credit:
       "French words recorded by Sartus85, LoquaxFR, Jérémy-Günther-Heinz Jähnick, WikiLucas00, " +
       "Lyokoï and Lepticed7 (CC BY-SA 4.0); Eihel (CC BY-SA 3.0); Vion Nicolas (CC BY 2.0 FR); " +
-      "Poslovitch, Mecanautes, Pamputt and Lepticed7 (CC0).",
+      "Poslovitch, Mecanautes, Pamputt and Lepticed7 (CC0). Used to evaluate, not to train.",
   },
   {
     name: "ESC-10",
@@ -99,6 +101,13 @@ const DATASETS: Dataset[] = [
       "“Vibe Ace” and “Dance of the Sugar Plum Fairy” by Kevin MacLeod, from the Free Music " +
       "Archive (CC BY 3.0). “Hungarian Dance No. 5” by the US Army Strings, from Musopen (public " +
       "domain). “Jazz Trumpet Loops Pack in F 90 bpm” by Mihai Sorohan, from freesound.org/s/77711.",
+  },
+  {
+    name: "eSpeak NG",
+    author: "Jonathan Duddington, Reece H. Dunn et al.",
+    licenses: ["GPL-3.0-or-later"],
+    credit:
+      "Synthesized speech and pronunciations for training. The program is not part of this app.",
   },
 ];
 
