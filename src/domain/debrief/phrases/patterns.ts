@@ -76,37 +76,41 @@ export const createPatternCompiler = (wordClasses: WordClasses) => {
   const compilePattern = (source: string): Slot[] =>
     source.replaceAll("...", "*? *? *? *? *?").split(" ").filter(Boolean).map(compileSlot);
 
-  const compileContext = (source: string): Context => {
+  const compileContext = memoizeByText((source): Context => {
     const [before, after] = source.split("_");
     return { before: compilePattern(before).reverse(), after: compilePattern(after) };
-  };
+  });
 
   return { compilePattern, compileContext };
 };
 
-/** Returns whether `slots` could match tokens whose first is the word `text`. */
-export const canStartWith = ([slot, ...nextSlots]: Slot[], text: string): boolean =>
-  slot === undefined || slot.accepts(text) || (slot.isOptional && canStartWith(nextSlots, text));
+/** Returns whether `slots` from `slotIndex` on could match tokens whose first is the word `text`. */
+export const canStartWith = (slots: Slot[], slotIndex: number, text: string): boolean =>
+  slotIndex === slots.length ||
+  slots[slotIndex].accepts(text) ||
+  (slots[slotIndex].isOptional && canStartWith(slots, slotIndex + 1, text));
 
 /**
  * Matches `slots` from `startIndex`, skipping every punctuation mark but `SENTENCE_END`. Returns
  * the index after the last matched token, or null.
  */
-export const matchPhrase = (slots: Slot[], tokens: Token[], startIndex: number): number | null => {
-  const matchFrom = (slotIndex: number, tokenIndex: number): number | null => {
-    if (slotIndex === slots.length) {
-      return tokenIndex;
-    }
-    const { accepts, isOptional } = slots[slotIndex];
-    const text = getTokenText(tokens, tokenIndex);
-    const isSkippable = isPunctuation(text) && text !== SENTENCE_END;
-    return (
-      (accepts(text) ? matchFrom(slotIndex + 1, tokenIndex + 1) : null) ??
-      (isOptional ? matchFrom(slotIndex + 1, tokenIndex) : null) ??
-      (isSkippable ? matchFrom(slotIndex, tokenIndex + 1) : null)
-    );
-  };
-  return matchFrom(0, startIndex);
+export const matchPhrase = (
+  slots: Slot[],
+  tokens: Token[],
+  startIndex: number,
+  slotIndex = 0,
+): number | null => {
+  if (slotIndex === slots.length) {
+    return startIndex;
+  }
+  const { accepts, isOptional } = slots[slotIndex];
+  const text = getTokenText(tokens, startIndex);
+  const isSkippable = isPunctuation(text) && text !== SENTENCE_END;
+  return (
+    (accepts(text) ? matchPhrase(slots, tokens, startIndex + 1, slotIndex + 1) : null) ??
+    (isOptional ? matchPhrase(slots, tokens, startIndex, slotIndex + 1) : null) ??
+    (isSkippable ? matchPhrase(slots, tokens, startIndex + 1, slotIndex) : null)
+  );
 };
 
 /** Matches `slots` from `slotIndex` on, moving through `tokens` by `step`. */

@@ -48,7 +48,7 @@ const createCandidateIndex = <Id>(candidates: Candidate<Id>[]) => {
     memoizeByText((secondText) =>
       isPunctuation(secondText)
         ? group
-        : group.filter(({ slots }) => canStartWith(slots.slice(1), secondText)),
+        : group.filter(({ slots }) => canStartWith(slots, 1, secondText)),
     );
   return new Map([...groups].map(([firstText, group]) => [firstText, createFilter(group)]));
 };
