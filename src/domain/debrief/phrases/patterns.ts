@@ -35,40 +35,43 @@ const BUILT_IN_CLASSES: WordClasses = {
 
 const isClassName = (source: string): boolean => source === "*" || source.startsWith("<");
 
-const compileWordClass = (members: string | RegExp): TokenTest => {
-  if (typeof members !== "string") {
-    return (text) => members.test(text);
-  }
-  const memberSet = new Set(normalizeText(members).trim().split(/\s+/));
-  return (text) => memberSet.has(text);
-};
+/** A token belongs to a class when it is one of its `words` or passes one of its `tests`. */
+type WordClass = { words: string[]; tests: TokenTest[] };
+
+const compileWordClass = (members: string | RegExp): WordClass =>
+  typeof members === "string"
+    ? { words: normalizeText(members).trim().split(/\s+/), tests: [] }
+    : { words: [], tests: [(text) => members.test(text)] };
 
 export const createPatternCompiler = (wordClasses: WordClasses) => {
-  const classTests = new Map(
+  const classesByName = new Map(
     Object.entries({ ...BUILT_IN_CLASSES, ...wordClasses }).map(([name, members]) => [
       `<${name}>`,
       compileWordClass(members),
     ]),
   );
-  classTests.set("*", (text) => !isPunctuation(text));
+  classesByName.set("*", { words: [], tests: [(text) => !isPunctuation(text)] });
 
-  const getClassTest = (name: string): TokenTest => {
-    const classTest = classTests.get(name);
-    if (!classTest) {
+  const getWordClass = (name: string): WordClass => {
+    const wordClass = classesByName.get(name);
+    if (!wordClass) {
       throw new Error(`Pattern uses the undefined word class ${name}.`);
     }
-    return classTest;
+    return wordClass;
   };
 
   const compileSlot = memoizeByText((source): Slot => {
     const isNegated = source.startsWith("^");
     const alternatives = source.replace(/^\^|\?$/g, "").split("|");
-    const tests = [
+    const classes = [
       compileWordClass(alternatives.filter((text) => !isClassName(text)).join(" ")),
-      ...alternatives.filter(isClassName).map(getClassTest),
+      ...alternatives.filter(isClassName).map(getWordClass),
     ];
+    const words = new Set(classes.flatMap((wordClass) => wordClass.words));
+    const tests = classes.flatMap((wordClass) => wordClass.tests);
     return {
-      accepts: (text) => tests.some((test) => test(text)) !== isNegated,
+      accepts: (text) =>
+        (words.has(text) || (tests.length > 0 && tests.some((test) => test(text)))) !== isNegated,
       isOptional: source.endsWith("?"),
     };
   });
