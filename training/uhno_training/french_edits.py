@@ -9,7 +9,7 @@ from scipy import ndimage
 
 from .clips import Clip, Event, create_clip
 from .features import HOP_MS
-from .filler_edits import SourceFiller, draw_pitch, sustain_sound
+from .filler_edits import SourceFiller, draw_pitch, draw_smooth_noise, sustain_sound
 from .labels import label_speech
 from .vocoder import (
     Array,
@@ -106,3 +106,45 @@ def create_high_voice_clip(source: SourceFiller, rng: Generator) -> Clip:
     """Convert a filler and its context to a woman's pitch and formants."""
     samples = synthesize_speech(convert_voice(source.utterance, rng.uniform(170, 250)), rng)
     return Clip(samples, source.clip.labels, source.clip.events)
+
+
+def vary_phonation(vowel: Utterance, rng: Generator) -> Utterance:
+    """Add a falling pitch and level, drifting formants, and sometimes a creaky ending."""
+    hop_count = len(vowel)
+    ramp = np.linspace(0, 1, hop_count)
+    jitter = rng.uniform(0, 0.03) * draw_smooth_noise(hop_count, 1.5, rng)
+    pitch_hz = vowel.pitch_hz * np.exp(rng.normal(0.05, 0.1) - rng.normal(0.1, 0.1) * ramp + jitter)
+    gains = rng.uniform(0, 0.4) * draw_smooth_noise(hop_count, 2, rng) - rng.uniform(0, 2.5) * ramp
+    if rng.random() < 0.3:
+        is_creaky = ramp > rng.uniform(-0.2, 0.7)
+        pitch_hz[is_creaky] = rng.uniform(45, 90) * rng.lognormal(0, 0.2, is_creaky.sum())
+        gains[is_creaky] += rng.normal(-0.7, 0.6, is_creaky.sum())
+    formants_hz = np.array([500, 1400, 2500])
+    drifted = warp_formants(vowel, formants_hz, formants_hz * rng.lognormal(0, [0.1, 0.07, 0.03]))
+    envelope = vowel.envelope + ramp[:, None] * (drifted.envelope - vowel.envelope)
+    return Utterance(pitch_hz, envelope + gains[:, None])
+
+
+def splice_run_on_vowel(
+    speech: Utterance, source: SourceFiller, is_filler: bool, rng: Generator
+) -> Clip:
+    """Like splice_vowel, but the previous sound glides slowly into an unsteady vowel."""
+    hop_count = 24 + min(int(rng.gamma(2, 16)), 130)
+    vowel = sustain_sound(adapt_vowel(source, speech, rng)[3:-2], hop_count, rng)
+    vowel = vary_phonation(vowel, rng)
+    if not is_filler:
+        vowel = stretch_time(vowel, int(rng.integers(5, 13)))
+
+    splice_hop = draw_splice_hop(speech, rng)
+    context = speech[max(0, splice_hop - int(rng.integers(40, 130))) : splice_hop]
+    parts = [context, blend_onset(context, vowel, int(rng.integers(3, 14)))]
+    if rng.random() < 0.5:
+        parts.append(blend_onset(parts[-1], create_pause(speech, rng), 8))
+    parts.append(blend_onset(parts[-1], speech[splice_hop : splice_hop + 35], 3))
+
+    clip = create_clip(synthesize_speech(concatenate_utterances(parts), rng))
+    label_speech(clip)
+    if is_filler:
+        start_ms = len(context) * HOP_MS
+        clip.events = [Event(start_ms, start_ms + hop_count * HOP_MS, "uh", is_clear=True)]
+    return clip

@@ -141,7 +141,7 @@ RECIPES = {
         dropout_rate=0.1,
         onset_weight=0.25,
     ),
-    "fr": Recipe(
+    "fr-spliced": Recipe(
         seed=3430272718,
         initial_checkpoints=("base",),
         set_weights={
@@ -173,5 +173,36 @@ RECIPES = {
         onset_weight=0.25,
         # These end in the vowel of "euh", and in French the same sound would be a hesitation.
         masked_words=("the", "a"),
+    ),
+    "fr": Recipe(
+        seed=10,
+        initial_checkpoints=("fr-spliced",),
+        set_weights={
+            "ami-table": 10,
+            "ami-table-french": 13,
+            "ami-table-french-high": 3,
+            "ami-headset": 5,
+            "harper-valley": 12,
+            "french-run-on": 22,
+            "french-spliced": 7,
+            "french-read": 9,
+            "librispeech": 3,
+            "speech-commands": 3,
+            "vocal-sounds": 0.7,
+            "noise": 1,
+            "noise-hard": 0.3,
+            "noise-shifted-hard": 2,
+            "noise-onsets": 1.5,
+            "deliberate": 3,
+            "espeak-fr": 3.5,
+            "short-fillers": 1.5,
+        },
+        step_count=1000,
+        learning_rate=7e-4,
+        process_count=4,
+        rows_per_process=7,
+        dropout_rate=0.12,
+        onset_weight=0.4,
+        masked_words=("the", "a", "to", "of", "and", "but", "that", "or", "for"),
     ),
 }
