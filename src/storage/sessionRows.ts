@@ -9,6 +9,7 @@ import {
   type Session,
   type SessionDetail,
   type TranscriptSegment,
+  type Word,
 } from "@/src/domain/session";
 import type { SqlValue } from "@/src/services/database/database";
 
@@ -109,22 +110,26 @@ export const readPeaks = async (sql: SqlReader, sessionId: string): Promise<Uint
   return peaks;
 };
 
-export const readWordsAndPauses = async (
-  sql: SqlReader,
-  sessionId: string,
-): Promise<Pick<SessionDetail, "words" | "pauses">> => {
+export const readWords = async (sql: SqlReader, sessionId: string): Promise<Word[]> => {
   const wordRows = await sql.query(
     z.object({ wordsJson: z.string() }),
     "SELECT words_json AS wordsJson FROM transcript_segments WHERE session_id = ? ORDER BY start_ms",
     [sessionId],
   );
+  return wordRows.flatMap(({ wordsJson }) => wordsSchema.parse(JSON.parse(wordsJson)));
+};
+
+export const readWordsAndPauses = async (
+  sql: SqlReader,
+  sessionId: string,
+): Promise<Pick<SessionDetail, "words" | "pauses">> => {
+  const words = await readWords(sql, sessionId);
   const pauses = await sql.query(
     z.object({ startMs: z.number(), lengthMs: z.number() }),
     `SELECT start_ms AS startMs, length_ms AS lengthMs
      FROM pauses WHERE session_id = ? ORDER BY start_ms`,
     [sessionId],
   );
-  const words = wordRows.flatMap(({ wordsJson }) => wordsSchema.parse(JSON.parse(wordsJson)));
   return { words, pauses };
 };
 

@@ -6,6 +6,7 @@ import { countSpokenWords, joinWords } from "@/src/domain/debrief/words";
 import { LANGUAGES, type Language } from "@/src/domain/language";
 import type { TimeRange, Word } from "@/src/domain/session";
 
+import { readWords } from "./sessionRows";
 import type { SqlClient, SqlExecutor } from "./sqlClient";
 
 /** A transcript segment with the parts of it that are speech, all in session time. */
@@ -24,10 +25,6 @@ const storedSegmentSchema = timeRangeSchema.extend({
   audioPath: z.string(),
 });
 
-const wordsRowSchema = z.object({
-  words: jsonSchema.pipe(z.array(timeRangeSchema.extend({ text: z.string() }))),
-});
-
 /**
  * Derives the transcript, word count and cautious phrases of a finished session from its segments.
  * It reads every word, so it does nothing while the session is being recorded.
@@ -41,12 +38,7 @@ export const rebuildTranscript = async (transaction: SqlExecutor, sessionId: str
   if (!session) {
     return;
   }
-  const rows = await transaction.query(
-    wordsRowSchema,
-    "SELECT words_json AS words FROM transcript_segments WHERE session_id = ? ORDER BY start_ms",
-    [sessionId],
-  );
-  const words = rows.flatMap((row) => row.words);
+  const words = await readWords(transaction, sessionId);
   await transaction.run("UPDATE sessions SET transcript = ?, words_count = ? WHERE id = ?", [
     words.length > 0 ? joinWords(words) : null,
     countSpokenWords(words, session.language),
