@@ -1,3 +1,4 @@
+import { clamp } from "./clamp";
 import { PEAK_INTERVAL_MS, type Hesitation, type TimeRange } from "./session";
 
 export type WaveformBar = {
@@ -16,8 +17,6 @@ const VISIBLE_PEAK_SPAN = 110;
 const MIN_REFERENCE_PEAK = 140;
 /** A bar samples at most this many peaks, so that the cost does not grow with the duration. */
 const MAX_PEAKS_PER_BAR = 32;
-
-const clamp = (value: number, min: number, max: number) => Math.min(max, Math.max(min, value));
 
 /** Returns the position of `timeMs` in `range`, clamped to 0..1. */
 export const getRangeFraction = ({ startMs, endMs }: TimeRange, timeMs: number): number =>

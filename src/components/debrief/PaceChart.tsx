@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import Svg, { Circle, G, Path, Rect, Text as SvgText } from "react-native-svg";
 
+import { clamp } from "@/src/domain/clamp";
 import type { Pace, PacePoint } from "@/src/domain/debrief/pace";
 import { formatDuration } from "@/src/i18n/formatters";
 import { useColors } from "@/src/theme/theme";
@@ -20,8 +21,7 @@ type Position = { x: number; y: number };
 
 /** Returns a Catmull-Rom spline through `positions`. One position gives a dot. */
 const createCurvePath = (positions: Position[]): string => {
-  const getPosition = (index: number) =>
-    positions[Math.max(0, Math.min(index, positions.length - 1))];
+  const getPosition = (index: number) => positions[clamp(index, 0, positions.length - 1)];
   const getControlPoint = (index: number, direction: 1 | -1) => {
     const [previous, { x, y }, next] = [index - 1, index, index + 1].map(getPosition);
     return `${x + (direction * (next.x - previous.x)) / 6} ${y + (direction * (next.y - previous.y)) / 6}`;

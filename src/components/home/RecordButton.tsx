@@ -4,6 +4,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withSpring } from "react-na
 
 import { AppText } from "@/src/components/ui/AppText";
 import { Icon } from "@/src/components/ui/Icon";
+import { clamp } from "@/src/domain/clamp";
 import { createThemedStyles } from "@/src/theme/theme";
 
 const MIN_HALO_SIZE = 160;
@@ -23,7 +24,7 @@ export const RecordButton = ({ isDisabled, onPress }: Props) => {
   const scale = useSharedValue(1);
   const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
 
-  const fittingSize = Math.min(MAX_HALO_SIZE, Math.max(MIN_HALO_SIZE, height - RESERVED_HEIGHT));
+  const fittingSize = clamp(height - RESERVED_HEIGHT, MIN_HALO_SIZE, MAX_HALO_SIZE);
   // A disabled button leaves room for the notice that explains it.
   const haloSize = isDisabled ? MIN_HALO_SIZE : fittingSize;
   const discSize = Math.round(haloSize * DISC_TO_HALO_RATIO);

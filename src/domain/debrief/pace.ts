@@ -1,3 +1,4 @@
+import { clamp } from "@/src/domain/clamp";
 import type { Language } from "@/src/domain/language";
 import { MIN_RATED_DURATION_MS, MS_PER_MINUTE } from "@/src/domain/rate";
 import type { Pause, TimeRange, Word } from "@/src/domain/session";
@@ -70,7 +71,7 @@ const createBins = ({ language, words, speechRange, transcribedRanges }: PaceInp
   for (const word of words) {
     const index = Math.floor((getMidpointMs(word) - speechRange.startMs) / binLengthMs);
     // The recognizer can time a word slightly outside the detected speech.
-    const bin = bins[Math.max(0, Math.min(index, binCount - 1))];
+    const bin = bins[clamp(index, 0, binCount - 1)];
     bin.wordCount += countWords(word.text);
   }
   return bins;

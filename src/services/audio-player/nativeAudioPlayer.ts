@@ -1,5 +1,6 @@
 import type { AudioPlayer as ExpoPlayer, createAudioPlayer } from "expo-audio";
 
+import { clamp } from "@/src/domain/clamp";
 import type { AudioSession } from "@/src/services/audio-session/audioSession";
 
 import type { AudioPlayer } from "./audioPlayer";
@@ -36,7 +37,7 @@ const waitUntilLoaded = (player: ExpoPlayer, audioPath: string) =>
 const seekPlayer = (player: ExpoPlayer, positionMs: number) => {
   // An unknown duration is reported as 0.
   const durationMs = player.duration * 1000 || Infinity;
-  const targetMs = Math.max(0, Math.min(positionMs, durationMs - MIN_REMAINING_MS));
+  const targetMs = clamp(positionMs, 0, durationMs - MIN_REMAINING_MS);
   // The tolerances are zero because iOS defaults to infinite ones.
   return player.seekTo(targetMs / 1000, 0, 0);
 };
